@@ -1,0 +1,54 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from apps.accounts.models import AuthSession, Member, User
+from apps.accounts.services.studios import normalize_email
+from apps.accounts.tokens import issue_token
+from apps.core.errors import NotFoundError
+from apps.realtime.events import lock_studio
+from apps.realtime.publishing import publish_access_change
+
+
+def list_memberships(user_id: UUID) -> QuerySet[Member]:
+    memberships = Member.objects.filter(user_id=user_id).exclude(status=Member.Status.REMOVED)
+    return memberships.select_related("studio").order_by("created_at", "id")
+
+
+def get_invited_user(email: str) -> User:
+    user = User.objects.filter(email=normalize_email(email)).first()
+    if user is None or not list_memberships(user.id).exists():
+        raise NotFoundError("No studio has invited this email.", code="no_invitation")
+    return user
+
+
+def accept_invitation(member: Member) -> None:
+    if member.status != Member.Status.INVITED:
+        return
+    with lock_studio(member.studio_id) as events:
+        Member.objects.filter(id=member.id, status=Member.Status.INVITED).update(status=Member.Status.ACTIVE)
+        events.add_resource_change("members")
+
+
+def start_session(user: User) -> str:
+    """Return a token for the user's oldest membership."""
+    member = list_memberships(user.id)[0]
+    accept_invitation(member)
+    session = AuthSession.objects.create(user=user, expires_at=timezone.now())
+    return issue_token(member=member, session_id=session.id)
+
+
+def switch_studio(*, user_id: UUID, session_id: UUID, studio_id: UUID) -> str:
+    """Return a new token for `studio_id`. With the current studio, this renews the token."""
+    member = list_memberships(user_id).filter(studio_id=studio_id).first()
+    if member is None:
+        raise NotFoundError(f"The user has no membership with studioId={studio_id}.")
+    accept_invitation(member)
+    return issue_token(member=member, session_id=session_id)
+
+
+def end_session(*, user_id: UUID, session_id: UUID) -> None:
+    AuthSession.objects.filter(id=session_id).delete()
+    for member in list_memberships(user_id):
+        publish_access_change(studio_id=member.studio_id, member_id=member.id)

@@ -1,0 +1,28 @@
+import re
+
+from django.db import transaction
+
+from apps.accounts.models import Member, Studio, User
+from apps.realtime.models import StudioSequence
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+def derive_name(email: str) -> str:
+    """Return a display name from the address: "ana.costa@example.com" gives "Ana Costa"."""
+    local_part = email.partition("@")[0].partition("+")[0]
+    return re.sub(r"[._-]+", " ", local_part).strip().title() or email
+
+
+@transaction.atomic
+def create_studio(*, name: str, currency: str, timezone: str) -> Studio:
+    studio = Studio.objects.create(name=name, currency=currency, timezone=timezone)
+    StudioSequence.objects.create(studio=studio)
+    return studio
+
+
+def create_invitation(*, studio: Studio, email: str, role: str, name: str = "") -> Member:
+    user, _ = User.objects.get_or_create(email=normalize_email(email))
+    return Member.objects.create(studio=studio, user=user, role=role, name=name or derive_name(user.email))

@@ -1,0 +1,87 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+
+from apps.accounts.models import Member
+from apps.conversations.models import Conversation, ConversationTombstone, Message
+from apps.core.errors import ResetRequiredError
+from apps.core.models import get_or_raise
+from apps.realtime.events import get_committed_sequence
+
+FILTER_NAMES = ["all", "mine", "unassigned", "needs_attention"]
+MAX_COUNT = 100
+MAX_CHANGED_CONVERSATIONS = 300
+MAX_CHANGED_MESSAGES = 200
+
+
+def query_conversations(studio_id: UUID) -> QuerySet[Conversation]:
+    return Conversation.for_studio(studio_id).select_related("contact")
+
+
+def query_messages(studio_id: UUID) -> QuerySet[Message]:
+    return Message.for_studio(studio_id).select_related("media", "payment")
+
+
+def get_conversation(studio_id: UUID, conversation_id: UUID) -> Conversation:
+    return get_or_raise(query_conversations(studio_id), conversation_id)
+
+
+def get_message(studio_id: UUID, message_id: UUID) -> Message:
+    return get_or_raise(query_messages(studio_id).select_related("conversation__contact"), message_id)
+
+
+def build_filter_condition(filter_name: str, member: Member) -> Q:
+    return {
+        "all": Q(),
+        "mine": Q(assignee_id=member.id),
+        "unassigned": Q(assignee__isnull=True),
+        "needs_attention": Q(attention_reason__isnull=False),
+    }[filter_name]
+
+
+def filter_conversations(
+    *, member: Member, filter_name: str, archived: bool, tag_id: UUID | None
+) -> QuerySet[Conversation]:
+    conversations = query_conversations(member.studio_id).filter(
+        build_filter_condition(filter_name, member), archived=archived
+    )
+    return conversations.filter(tag_ids__contains=[tag_id]) if tag_id else conversations
+
+
+def count_conversations(member: Member) -> dict[str, int]:
+    """Count each filter and the unread conversations, up to MAX_COUNT, so the cost has a bound."""
+    conditions = {name: build_filter_condition(name, member) for name in FILTER_NAMES}
+    conditions["unread"] = Q(unread_count__gt=0)
+    conversations = Conversation.for_studio(member.studio_id).filter(archived=False)
+    return {
+        name: conversations.filter(condition)[:MAX_COUNT].count() for name, condition in conditions.items()
+    }
+
+
+def list_conversation_changes(*, studio_id: UUID, after_sequence: int) -> dict[str, Any]:
+    # The sequence is read first: the rows are then at least as new as the sequence that they are sent with.
+    sequence = get_committed_sequence(studio_id)
+    if after_sequence > sequence:
+        raise ResetRequiredError(f"afterSequence={after_sequence} is ahead of sequence={sequence}.")
+    row_limit = MAX_CHANGED_CONVERSATIONS + 1
+    changed = Q(version__gt=after_sequence)
+    results = list(query_conversations(studio_id).filter(changed).order_by("version")[:row_limit])
+    tombstones = list(ConversationTombstone.for_studio(studio_id).filter(changed)[:row_limit])
+    if len(results) + len(tombstones) > MAX_CHANGED_CONVERSATIONS:
+        raise ResetRequiredError(f"More than {MAX_CHANGED_CONVERSATIONS} conversations changed.")
+    return {"results": results, "tombstones": tombstones, "sequence": sequence}
+
+
+def list_message_changes(*, conversation: Conversation, after_message_id: UUID) -> list[Message]:
+    """Return the message `after_message_id` and every message created or changed since its creation."""
+    messages = query_messages(conversation.studio_id).filter(conversation=conversation)
+    start_sequence = messages.filter(id=after_message_id).values("created_sequence")
+    changed = list(
+        messages.filter(version__gte=start_sequence).order_by("version")[: MAX_CHANGED_MESSAGES + 1]
+    )
+    if not changed:
+        raise ResetRequiredError(f"after={after_message_id} is not a message of this conversation.")
+    if len(changed) > MAX_CHANGED_MESSAGES:
+        raise ResetRequiredError(f"More than {MAX_CHANGED_MESSAGES} messages changed.")
+    return changed

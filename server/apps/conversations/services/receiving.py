@@ -1,0 +1,68 @@
+from datetime import datetime
+
+from apps.conversations.models import Conversation, Message
+from apps.conversations.services.versioning import insert_message
+from apps.core.clock import get_current_time, truncate_to_milliseconds
+from apps.media.models import Media
+from apps.realtime.events import StudioEvents
+
+
+def is_message_recorded(events: StudioEvents, external_id: str) -> bool:
+    sender_types = [Message.SenderType.CONTACT, Message.SenderType.AUTOMATION]
+    return (
+        Message.for_studio(events.studio_id)
+        .filter(external_id=external_id, sender_type__in=sender_types)
+        .exists()
+    )
+
+
+def clamp_sent_time(sent_at: datetime) -> datetime:
+    return min(truncate_to_milliseconds(sent_at), get_current_time())
+
+
+def record_inbound_message(
+    events: StudioEvents,
+    conversation: Conversation,
+    *,
+    external_id: str,
+    kind: str,
+    body: str,
+    sent_at: datetime,
+    original_kind: str = "",
+    media: Media | None = None,
+) -> Message:
+    message = Message(
+        conversation=conversation,
+        sender_type=Message.SenderType.CONTACT,
+        status=Message.Status.DELIVERED,
+        external_id=external_id,
+        kind=kind,
+        original_kind=original_kind,
+        body=body,
+        media=media,
+        created_at=clamp_sent_time(sent_at),
+    )
+    conversation.unread_count += 1
+    conversation.archived = False
+    conversation.last_inbound_at = max(conversation.last_inbound_at or message.created_at, message.created_at)
+    if conversation.is_assistant_paused and not conversation.needs_attention:
+        conversation.attention_reason = Conversation.AttentionReason.ASSISTANT_PAUSED
+    insert_message(events, message)
+    return message
+
+
+def record_automated_message(
+    events: StudioEvents, conversation: Conversation, *, external_id: str, body: str, sent_at: datetime
+) -> Message:
+    """Record a message that the platform has already sent by itself."""
+    message = Message(
+        conversation=conversation,
+        sender_type=Message.SenderType.AUTOMATION,
+        status=Message.Status.SENT,
+        external_id=external_id,
+        kind=Message.Kind.TEXT,
+        body=body,
+        created_at=clamp_sent_time(sent_at),
+    )
+    insert_message(events, message)
+    return message

@@ -1,0 +1,54 @@
+"""The only functions that write conversations and messages. Each write takes a version and adds its event."""
+
+from apps.conversations.models import Conversation, ConversationTombstone, Message
+from apps.conversations.serializers.entities import (
+    ConversationSerializer,
+    LastMessageSerializer,
+    MessageSerializer,
+    TombstoneSerializer,
+)
+from apps.realtime.events import StudioEvents
+
+
+def save_conversation(events: StudioEvents, conversation: Conversation) -> None:
+    conversation.version = events.allocate_sequence()
+    conversation.save()
+    events.add_frame("conversation.updated", conversation.version, ConversationSerializer(conversation).data)
+
+
+def delete_conversation(events: StudioEvents, conversation: Conversation) -> None:
+    tombstone = ConversationTombstone.objects.create(
+        id=conversation.id, studio_id=events.studio_id, version=events.allocate_sequence()
+    )
+    conversation.delete()
+    events.add_frame("conversation.deleted", tombstone.version, TombstoneSerializer(tombstone).data)
+
+
+def insert_message(events: StudioEvents, message: Message) -> None:
+    """Insert `message`, then save `message.conversation` with whatever the caller changed on it."""
+    message.studio_id = events.studio_id
+    message.version = message.created_sequence = events.allocate_sequence()
+    message.save(force_insert=True)
+    is_assistant = message.sender_type == Message.SenderType.ASSISTANT
+    event_type = "assistant.message" if is_assistant else "message.created"
+    events.add_frame(event_type, message.version, MessageSerializer(message).data)
+
+    conversation = message.conversation
+    if conversation.last_message is None or message.created_at >= conversation.last_message_at:
+        conversation.last_message = LastMessageSerializer(message).data
+        conversation.last_message_at = message.created_at
+    save_conversation(events, conversation)
+
+
+def save_message(events: StudioEvents, message: Message) -> None:
+    """Save a change to `message`, its media or its payment, and update the inbox row that shows it."""
+    message.version = events.allocate_sequence()
+    message.save()
+    events.add_frame("message.status", message.version, MessageSerializer(message).data)
+
+    conversation = message.conversation
+    last_message = LastMessageSerializer(message).data
+    stored = conversation.last_message
+    if stored and stored["id"] == last_message["id"] and stored != last_message:
+        conversation.last_message = last_message
+        save_conversation(events, conversation)

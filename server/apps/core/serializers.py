@@ -1,0 +1,45 @@
+import re
+from datetime import UTC, datetime
+from typing import Any
+
+from rest_framework import serializers
+
+UNSTORABLE_PATTERN = re.compile("[\x00\ud800-\udfff]")
+
+
+def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> dict[str, Any]:
+    """Return the validated values of `data`, keyed by each field's `source`, or raise a 400."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
+def format_timestamp(timestamp: datetime) -> str:
+    return timestamp.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+class TimestampField(serializers.DateTimeField):
+    """UTC with exactly three decimals, so that timestamps also sort as strings."""
+
+    def to_representation(self, value: datetime) -> str:
+        return format_timestamp(value)
+
+
+class ExternalTextField(serializers.CharField):
+    """Text from outside that is never refused: characters that PostgreSQL cannot store are replaced."""
+
+    def __init__(self, **kwargs: Any):
+        super().__init__(required=False, default="", allow_blank=True, allow_null=True, **kwargs)
+
+    def run_validation(self, data: Any = serializers.empty) -> str:
+        if data is serializers.empty or data is None:
+            return ""
+        return UNSTORABLE_PATTERN.sub("\ufffd", str(data)).strip()
+
+
+class ErrorSerializer(serializers.Serializer):
+    code = serializers.CharField()
+    message = serializers.CharField()
+    fields = serializers.DictField(  # type: ignore[assignment]
+        child=serializers.ListField(child=serializers.CharField()), required=False
+    )

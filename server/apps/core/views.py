@@ -1,0 +1,46 @@
+from django.core.cache import cache
+from django.db import OperationalError, connection
+from django.http import HttpRequest, JsonResponse
+from drf_spectacular.utils import extend_schema
+from redis import RedisError
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.core.errors import UnavailableError
+
+
+class PublicView(APIView):
+    authentication_classes = ()
+    permission_classes = ()
+
+
+class HealthSerializer(serializers.Serializer):
+    status = serializers.ChoiceField(["ok"])
+
+
+class HealthView(PublicView):
+    @extend_schema(operation_id="getHealth", responses=HealthSerializer)
+    def get(self, request: Request) -> Response:
+        try:
+            with connection.cursor() as cursor:
+                cursor.execute("SELECT 1")
+            cache.get("health")
+        except OperationalError as error:
+            raise UnavailableError("PostgreSQL is unreachable.") from error
+        except RedisError as error:
+            raise UnavailableError("Redis is unreachable.") from error
+        return Response({"status": "ok"})
+
+
+def respond_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse({"code": "bad_request", "message": "The request is malformed."}, status=400)
+
+
+def respond_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse({"code": "not_found", "message": "No route matches the request path."}, status=404)
+
+
+def respond_server_error(request: HttpRequest) -> JsonResponse:
+    return JsonResponse({"code": "server_error", "message": "Internal server error."}, status=500)

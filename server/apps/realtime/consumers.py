@@ -1,0 +1,94 @@
+import asyncio
+import json
+import logging
+from typing import Any
+from urllib.parse import parse_qs
+from uuid import UUID
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+
+from apps.accounts.models import Member
+from apps.accounts.tokens import decode_token, find_member
+from apps.realtime.events import get_committed_sequence
+from apps.realtime.publishing import build_frames_event, get_group_name
+
+logger = logging.getLogger(__name__)
+
+HEARTBEAT_INTERVAL_SECONDS = 20
+UNAUTHORIZED_CLOSE_CODE = 4401
+SERVER_ERROR_CLOSE_CODE = 1011
+
+
+class StudioConsumer(AsyncWebsocketConsumer):
+    """Forward one studio's events to one device."""
+
+    member: Member | None = None
+    heartbeat_task: asyncio.Task[None] | None = None
+
+    async def connect(self) -> None:
+        # A client can read a close code only on an accepted socket.
+        await self.accept()
+        self.member = await self.authenticate_token()
+        if self.member is None:
+            return
+        await self.channel_layer.group_add(get_group_name(self.member.studio_id), self.channel_name)
+        self.heartbeat_task = asyncio.create_task(self.send_heartbeats(self.member.studio_id))
+
+    async def disconnect(self, code: int) -> None:
+        if self.heartbeat_task:
+            self.heartbeat_task.cancel()
+        await self.leave_group()
+
+    async def leave_group(self) -> None:
+        member, self.member = self.member, None
+        if member:
+            await self.channel_layer.group_discard(get_group_name(member.studio_id), self.channel_name)
+
+    async def authenticate_token(self) -> Member | None:
+        """Return the token's member, or close the socket with 4401."""
+        query = parse_qs(self.scope["query_string"].decode(errors="replace"))
+        claims = decode_token(query.get("token", ["missing"])[0])
+        member = await database_sync_to_async(find_member)(claims) if claims else None
+        if member is None:
+            await self.leave_group()
+            await self.close(UNAUTHORIZED_CLOSE_CODE)
+        return member
+
+    async def send_heartbeats(self, studio_id: UUID) -> None:
+        """Report the committed sequence. The token is verified each time, as Redis may lose a revocation."""
+        try:
+            while True:
+                sequence = await database_sync_to_async(get_committed_sequence)(studio_id)
+                await self.send(json.dumps({"type": "heartbeat", "sequence": sequence}))
+                await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+                if await self.authenticate_token() is None:
+                    return
+        except Exception:
+            logger.exception("Heartbeat failed for studio_id=%s.", studio_id)
+            await self.close(SERVER_ERROR_CLOSE_CODE)
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        """Relay a `typing` frame, the only frame that a client sends. Anything else is ignored."""
+        conversation_id = parse_typing_frame(text_data or "")
+        if self.member and conversation_id:
+            data = {"conversationId": str(conversation_id), "memberId": str(self.member.id)}
+            event = build_frames_event([{"type": "typing", "data": data}])
+            await self.channel_layer.group_send(get_group_name(self.member.studio_id), event)
+
+    async def forward_frames(self, event: dict[str, Any]) -> None:
+        if self.member:
+            for frame in event["frames"]:
+                await self.send(frame)
+
+    async def verify_access(self, event: dict[str, Any]) -> None:
+        if self.member and event["member_id"] == str(self.member.id):
+            await self.authenticate_token()
+
+
+def parse_typing_frame(text: str) -> UUID | None:
+    try:
+        frame = json.loads(text)
+        return UUID(str(frame["data"]["conversationId"])) if frame["type"] == "typing" else None
+    except (ValueError, KeyError, TypeError):
+        return None

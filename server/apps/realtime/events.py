@@ -1,0 +1,54 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+
+from apps.core.errors import NotFoundError
+from apps.realtime.models import StudioSequence
+from apps.realtime.publishing import Frame, publish_frames
+
+
+class StudioEvents:
+    """The events of one transaction. A function that takes `events` runs under the studio lock."""
+
+    def __init__(self, studio_id: UUID, sequence: int):
+        self.studio_id = studio_id
+        self.sequence = sequence
+        self.frames: list[Frame] = []
+
+    def allocate_sequence(self) -> int:
+        """Take the next number. Pass it to `add_frame`: a number without a frame is a gap for clients."""
+        self.sequence += 1
+        return self.sequence
+
+    def add_frame(self, event_type: str, sequence: int, data: Any) -> None:
+        self.frames.append({"type": event_type, "sequence": sequence, "data": data})
+
+    def add_resource_change(self, resource: str, resource_id: UUID | None = None) -> None:
+        """Invalidate the app's cached queries of `resource`: all of them when `resource_id` is None."""
+        data = {"resource": resource, "id": str(resource_id) if resource_id else None}
+        self.add_frame("resource.changed", self.allocate_sequence(), data)
+
+
+@contextmanager
+def lock_studio(studio_id: UUID) -> Iterator[StudioEvents]:
+    """Open a transaction that holds the studio's sequence lock, and publish its events after commit.
+
+    Read the rows to change inside the block. Do not nest blocks, and make no network call in one.
+    """
+    with transaction.atomic():
+        counter = StudioSequence.objects.filter(studio_id=studio_id)
+        values = list(counter.select_for_update().values_list("value", flat=True))
+        if not values:
+            raise NotFoundError(f"Studio with id={studio_id} does not exist.")
+        events = StudioEvents(studio_id, values[0])
+        yield events
+        if events.frames:
+            counter.update(value=events.sequence)
+            publish_frames(studio_id=studio_id, frames=events.frames)
+
+
+def get_committed_sequence(studio_id: UUID) -> int:
+    return StudioSequence.objects.values_list("value", flat=True).get(studio_id=studio_id)

@@ -1,0 +1,5 @@
+from django.urls import path
+
+from apps.tags import views
+
+urlpatterns = [path("tags", views.TagListView.as_view())]

@@ -1,0 +1,3 @@
+from apps.webhooks.handlers.base import EventHandler
+
+HANDLERS: dict[str, EventHandler] = {}

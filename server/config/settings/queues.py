@@ -1,0 +1,31 @@
+from config.settings.environment import env
+
+REDIS_URL = env.str("REDIS_URL")
+
+CACHES = {"default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}}
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        # redis-py's default read timeout would close an idle subscription.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": None, "socket_connect_timeout": 2}]},
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+
+# A request never waits for the broker: the periodic tasks requeue whatever it did not accept.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0}
+
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": interval_seconds, "options": {"expires": interval_seconds}}
+    for task, interval_seconds in {
+        "apps.accounts.tasks.delete_expired_credentials": 3600,
+        "apps.conversations.tasks.requeue_due_messages": 10,
+    }.items()
+}
