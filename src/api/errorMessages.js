@@ -1,0 +1,26 @@
+const COMMON_MESSAGES = {
+  network_error: "Can't reach Foyer. Check your connection.",
+  timeout: 'That took too long. Check your connection.',
+  throttled: 'Too many tries. Wait a few minutes.',
+  permission_denied: 'Only an admin can do that.',
+  not_found: 'That no longer exists.',
+  invalid: "Some of that isn't valid. Check it and try again.",
+  body_too_large: "That's too large to send.",
+  body_too_long: 'That message is too long.',
+  window_closed: 'The 24-hour reply window has closed.',
+};
+
+/**
+ * Returns the user's words for an API error.
+ *
+ * @param {import('./types').ApiError} error
+ * @param {Record<string, string>} [messages] The caller's own texts, by error code.
+ */
+export function getErrorMessage(error, messages) {
+  return messages?.[error?.code] ?? COMMON_MESSAGES[error?.code] ?? 'Something went wrong. Try again.';
+}
+
+/** Whether the same request can succeed later. */
+export function isRetryable(error) {
+  return error.status === 0 || error.status === 429 || error.status >= 500;
+}

@@ -1,0 +1,90 @@
+import { createContext, use, useCallback, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { createThemedStyles, radius } from '../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: "What you typed here hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+const ConfirmContext = createContext(null);
+
+/** Returns `confirm({title, message, confirmLabel, cancelLabel?, isDestructive?})`, which resolves to a boolean. */
+export function useConfirm() {
+  return use(ConfirmContext);
+}
+
+function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = true,
+  onAnswer,
+}) {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={() => onAnswer(false)}
+        overlayAccessibilityLabel="Dismiss"
+        contentContainerStyle={styles.container}
+      >
+        <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+          <View style={styles.actions}>
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              onPress={() => onAnswer(false)}
+              style={styles.action}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => onAnswer(true)}
+              style={styles.action}
+            />
+          </View>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+export function ConfirmProvider({ children }) {
+  const [question, setQuestion] = useState(null);
+  const confirm = useCallback((options) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setQuestion({ options, resolve }));
+  }, []);
+
+  function handleAnswer(isConfirmed) {
+    setQuestion(null);
+    question.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {question && <ConfirmDialog {...question.options} onAnswer={handleAnswer} />}
+    </ConfirmContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { marginHorizontal: 24, borderRadius: radius.sheet },
+  dialog: { gap: 8, padding: 24, borderRadius: radius.sheet, backgroundColor: colors.surface },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 16 },
+  action: { flexGrow: 1 },
+}));

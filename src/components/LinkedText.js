@@ -1,0 +1,50 @@
+import { tokenize } from 'linkifyjs';
+import { useMemo } from 'react';
+import { Linking, Text as NativeText } from 'react-native';
+
+import { createThemedStyles } from '../theme';
+import { Text } from './Text';
+import { useToast } from './ToastProvider';
+
+// Customers write this text, so no other scheme may open.
+const SAFE_URL_PATTERN = /^(https?:\/\/|mailto:)/i;
+
+function splitLinks(text) {
+  return tokenize(text).map((token) => {
+    const url = token.isLink ? token.toHref('https') : '';
+    return { text: token.toString(), url: SAFE_URL_PATTERN.test(url) ? url : null };
+  });
+}
+
+/** Text whose web and e-mail addresses can be tapped. */
+export function LinkedText({ text, onLongPress, ...props }) {
+  const styles = useStyles();
+  const showToast = useToast();
+  const parts = useMemo(() => splitLinks(text), [text]);
+  const openUrl = (url) =>
+    Linking.openURL(url).catch(() => showToast({ message: 'No app on this phone opens that link' }));
+
+  return (
+    <Text {...props}>
+      {parts.map((part, index) =>
+        part.url ? (
+          <NativeText
+            key={index}
+            role="link"
+            onPress={() => openUrl(part.url)}
+            onLongPress={onLongPress}
+            style={styles.link}
+          >
+            {part.text}
+          </NativeText>
+        ) : (
+          part.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  link: { color: colors.onPrimaryContainer, textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+
+import { selectIsOnline } from '../store/device/slice';
+
+export function useIsOnline() {
+  return useSelector(selectIsOnline);
+}

@@ -1,0 +1,72 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+
+import { useGetMeQuery, useListMembersQuery, useListTagsQuery } from '../api/directoryApi';
+import { NotificationBridge } from '../notifications/NotificationBridge';
+import { assistantRoutes } from '../screens/assistant/routes';
+import { contactRoutes } from '../screens/contacts/routes';
+import { ConversationScreen } from '../screens/conversation/ConversationScreen';
+import { ArchivedScreen } from '../screens/inbox/ArchivedScreen';
+import { mediaRoutes } from '../screens/media/routes';
+import { paymentRoutes } from '../screens/payments/routes';
+import { replyToolRoutes } from '../screens/replyTools/routes';
+import { CodeScreen } from '../screens/signIn/CodeScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { selectMemberId } from '../store/session/selectors';
+import { useTheme } from '../theme';
+import { MainTabs } from './MainTabs';
+import { navigationRef } from './navigationRef';
+import { OverlayProviders } from './OverlayProviders';
+
+const Stack = createNativeStackNavigator();
+
+const SIGNED_OUT_ROUTES = { SignIn: SignInScreen, Code: CodeScreen };
+
+const SIGNED_IN_ROUTES = {
+  Tabs: MainTabs,
+  Conversation: ConversationScreen,
+  Archived: ArchivedScreen,
+  ...assistantRoutes,
+  ...contactRoutes,
+  ...mediaRoutes,
+  ...paymentRoutes,
+  ...replyToolRoutes,
+};
+
+// A screen with other parameters is a new screen, so it never shows the state of the previous one.
+const getScreenId = ({ params }) => params?.conversationId ?? params?.contactId;
+
+function RouteStack({ routes }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {Object.entries(routes).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+/** Keeps `store/directory` current for as long as the member is signed in. */
+function DirectorySubscription() {
+  useGetMeQuery();
+  useListMembersQuery();
+  useListTagsQuery();
+  return null;
+}
+
+export function RootNavigator({ onReady }) {
+  const theme = useTheme();
+  const memberId = useSelector(selectMemberId);
+
+  // The key drops every screen, sheet and toast of the previous member or studio.
+  return (
+    <NavigationContainer key={memberId} ref={navigationRef} theme={theme.navigation} onReady={onReady}>
+      <OverlayProviders>
+        <RouteStack routes={memberId ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES} />
+        {memberId && <DirectorySubscription />}
+        {memberId && <NotificationBridge />}
+      </OverlayProviders>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function NotificationBridge() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AskAssistantSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AssistantActivity() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AssistantStatusChip() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LearningsSettingsRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PauseAssistantSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TeachSheet() {
+  return null;
+}

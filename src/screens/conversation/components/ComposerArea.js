@@ -1,0 +1,54 @@
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsBefore } from '../../../hooks/useServerTime';
+import { createThemedStyles } from '../../../theme';
+import { getContactShortName } from '../../../utils/names';
+import { getWindowEnd } from '../../../utils/replyWindow';
+import { Composer } from './Composer';
+
+function ClosedWindowNotice({ conversation, onPress }) {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const reason = conversation.lastInboundAt ? 'last wrote more than 24 hours ago' : 'hasn’t written yet';
+  return (
+    <View style={styles.notice}>
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        align="center"
+      >{`${getContactShortName(conversation)} ${reason}.`}</Text>
+      <Button
+        label="Window closed – send template"
+        icon={LayoutTemplate}
+        disabled={!isOnline}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+/** The composer while the reply window is open, and the template button from the moment that it closes. */
+export function ComposerArea({ conversation, openSheet }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWindowOpen = useIsBefore(getWindowEnd(conversation));
+  return (
+    <View style={[styles.area, { paddingBottom: insets.bottom + 8 }]}>
+      {isWindowOpen ? (
+        <Composer conversation={conversation} openSheet={openSheet} />
+      ) : (
+        <ClosedWindowNotice conversation={conversation} onPress={() => openSheet('templates')} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  area: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  notice: { gap: 10, paddingHorizontal: 12, paddingTop: 12 },
+}));

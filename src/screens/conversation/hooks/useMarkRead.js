@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { selectServerEntities } from '../../../store/conversations/selectors';
+import { updateConversations } from '../../../store/conversations/thunks';
+import { selectIsForeground, selectIsOnline } from '../../../store/device/slice';
+import { selectTimeline } from '../../../store/messages/selectors';
+
+const RETRY_DELAY_MS = 5000;
+
+/** The version to report as read, or null when nothing is unread or the messages are not in view. */
+function selectReadVersion(state, conversationId) {
+  const conversation = selectServerEntities(state)[conversationId];
+  const timeline = selectTimeline(state, conversationId);
+  const isTimelineCurrent = timeline?.isLoaded && !timeline.isStale && !timeline.hasRefreshFailed;
+  const isVisible = isTimelineCurrent && selectIsForeground(state) && selectIsOnline(state);
+  return isVisible && conversation?.unreadCount > 0 ? conversation.version : null;
+}
+
+/** Marks the conversation read while it is on screen in the foreground. */
+export function useMarkRead(conversationId) {
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const readVersion = useSelector((state) => selectReadVersion(state, conversationId));
+
+  useEffect(() => {
+    if (!isFocused || readVersion === null) return undefined;
+    // A success changes readVersion, which stops the interval.
+    const reportRead = () => dispatch(updateConversations([conversationId], { readVersion })).catch(() => {});
+    reportRead();
+    const timer = setInterval(reportRead, RETRY_DELAY_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, conversationId, isFocused, readVersion]);
+}

@@ -1,0 +1,119 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createThemedStyles, MIN_TARGET_SIZE, radius } from '../../../theme';
+import { useHeldOrder } from '../hooks/useHeldOrder';
+import { ConversationRow } from './ConversationRow';
+
+const getRowKey = (conversation) => conversation.id;
+
+function NewMessagesPill({ onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable label="New messages" onPress={onPress} style={styles.pillTarget}>
+      <View style={styles.pill}>
+        <Icon icon={ArrowUp} size={16} color="onPrimary" />
+        <Text variant="secondary" weight="semibold" color="onPrimary">
+          New messages
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function ConversationList({
+  rows: liveRows,
+  searchQuery,
+  selection,
+  bottomInset,
+  footer,
+  onEndReached,
+}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const listRef = useRef(null);
+  const openSwipeableRef = useRef(null);
+  const { rows, isHeld, hasHiddenMessages, handleScroll } = useHeldOrder(liveRows);
+  const { ids: selectedIds, isActive: isSelecting, toggleId } = selection;
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [searchQuery]);
+
+  const openConversation = useCallback(
+    (conversationId) => navigation.navigate('Conversation', { conversationId }),
+    [navigation],
+  );
+
+  // The row takes an id and subscribes to its own entity, so an event renders only the row that it changes.
+  const renderRow = useCallback(
+    ({ item }) => (
+      <ConversationRow
+        conversationId={item.id}
+        searchQuery={searchQuery}
+        isSelecting={isSelecting}
+        isSelected={selectedIds.includes(item.id)}
+        isEntranceAnimated={!isHeld}
+        openSwipeableRef={openSwipeableRef}
+        onOpen={openConversation}
+        onToggle={toggleId}
+      />
+    ),
+    [searchQuery, isSelecting, selectedIds, isHeld, openConversation, toggleId],
+  );
+
+  // At the top, anchoring the first visible row would push a new first row off the screen.
+  const scrollAnchoring = useMemo(() => ({ disabled: !isHeld }), [isHeld]);
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="conversation-list"
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={scrollAnchoring}
+        onScroll={handleScroll}
+        onScrollBeginDrag={() => openSwipeableRef.current?.close()}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottomInset + 8 }}
+        ListFooterComponent={footer}
+      />
+      {hasHiddenMessages && (
+        <NewMessagesPill onPress={() => listRef.current.scrollToOffset({ offset: 0, animated: true })} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1 },
+  pillTarget: {
+    position: 'absolute',
+    top: 4,
+    alignSelf: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+}));

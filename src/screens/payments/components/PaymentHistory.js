@@ -1,0 +1,3 @@
+export function PaymentHistory() {
+  return null;
+}

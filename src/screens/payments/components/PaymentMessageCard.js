@@ -1,0 +1,3 @@
+export function PaymentMessageCard() {
+  return null;
+}

@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { useRequestCodeMutation, useVerifyCodeMutation } from '../../../api/authApi';
+import { getErrorMessage, isRetryable } from '../../../api/errorMessages';
+import { useToast } from '../../../components/ToastProvider';
+import { sessionStarted } from '../../../store/session/actions';
+import { CODE_LENGTH } from '../components/CodeInput';
+import { SIGN_IN_ERROR_MESSAGES } from '../errorMessages';
+
+const RESEND_DELAY_SECONDS = 30;
+
+// It counts to a deadline, because timers stop while the user is in the mail app.
+function useCountdown(durationSeconds) {
+  const [startedAt, setStartedAt] = useState(Date.now);
+  const [now, setNow] = useState(startedAt);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  const elapsedSeconds = Math.max(Math.floor((now - startedAt) / 1000), 0);
+  return [Math.max(durationSeconds - elapsedSeconds, 0), () => setStartedAt(Date.now())];
+}
+
+export function useCodeEntry(email) {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const [code, setCode] = useState('');
+  const [errorMessage, setErrorMessage] = useState(null);
+  const [resendDelaySeconds, restartCountdown] = useCountdown(RESEND_DELAY_SECONDS);
+  const [verifyCode, { isLoading: isVerifying }] = useVerifyCodeMutation();
+  const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
+
+  async function submitCode(enteredCode) {
+    const { data, error } = await verifyCode({ email, code: enteredCode });
+    if (!error) return dispatch(sessionStarted(data));
+    if (!isRetryable(error)) setCode('');
+    return setErrorMessage(getErrorMessage(error, SIGN_IN_ERROR_MESSAGES));
+  }
+
+  function changeCode(newCode) {
+    setCode(newCode);
+    setErrorMessage(null);
+    if (newCode.length === CODE_LENGTH && newCode !== code) submitCode(newCode);
+  }
+
+  async function resendCode() {
+    const { error } = await requestCode(email);
+    setErrorMessage(error ? getErrorMessage(error, SIGN_IN_ERROR_MESSAGES) : null);
+    if (error) return;
+    setCode('');
+    restartCountdown();
+    showToast({ message: 'We sent you a new code' });
+  }
+
+  return {
+    code,
+    errorMessage,
+    isVerifying,
+    isResending,
+    resendDelaySeconds,
+    changeCode,
+    submitCode,
+    resendCode,
+  };
+}

@@ -1,0 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { jwtDecode } from 'jwt-decode';
+
+export const selectIsSessionRestored = (state) => state.session.isRestored;
+export const selectToken = (state) => state.session.token;
+
+/** For display only: the server reads the role and the membership from its database. */
+export const selectClaims = createSelector([selectToken], (token) => (token ? jwtDecode(token) : null));
+
+export const selectMemberId = (state) => selectClaims(state)?.memberId ?? null;
+export const selectStudioId = (state) => selectClaims(state)?.studioId ?? null;

@@ -1,0 +1,8 @@
+export function formatCount(count) {
+  return count > 99 ? '99+' : String(count);
+}
+
+/** "1 conversation", "3 conversations". */
+export function formatQuantity(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

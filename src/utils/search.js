@@ -1,0 +1,64 @@
+import { parseDigits } from 'libphonenumber-js/min';
+
+// Latin, Hebrew and Arabic combining marks.
+const MARK_PATTERN = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
+// Characters that Unicode decomposition does not reduce to what people type for them.
+const REPLACEMENTS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ', '’': "'" };
+const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+const PHONE_PUNCTUATION_PATTERN = /[\s+()./\u2010-\u2015\u200e\u200f\u202a-\u202e-]/g;
+
+/** Lower case without accents. */
+export function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(MARK_PATTERN, '')
+    .replace(REPLACEMENT_PATTERN, (character) => REPLACEMENTS[character]);
+}
+
+/** The digit strings to look for: as typed, and without a trunk or international prefix of zeros. */
+function listDigitVariants(text) {
+  const compactText = text.replace(/\(0\)/, '').replace(PHONE_PUNCTUATION_PATTERN, '');
+  const digits = parseDigits(compactText);
+  if (digits.length !== compactText.length) return [];
+  return [...new Set([digits, digits.replace(/^0{1,2}(?=\d{3})/, '')])].filter(Boolean);
+}
+
+/** Returns `{text, digitVariants}`, or null for a blank query. */
+export function parseSearchQuery(input) {
+  const text = foldText(input.trim().replace(/\s+/g, ' '));
+  if (!text) return null;
+  // Every phone number starts with "+", so that character alone must not empty the list.
+  return { text, digitVariants: text === '+' ? [''] : listDigitVariants(text) };
+}
+
+/** The `[start, end)` of `text` whose characters, each passed through `convertCharacter`, contain `needle`. */
+function findRange(text, needle, convertCharacter) {
+  const sourceIndexes = [];
+  let converted = '';
+  for (let index = 0; index < text.length; index += 1) {
+    converted += convertCharacter(text[index]);
+    while (sourceIndexes.length < converted.length) sourceIndexes.push(index);
+  }
+  const start = needle ? converted.indexOf(needle) : -1;
+  return start < 0 ? null : [sourceIndexes[start], sourceIndexes[start + needle.length - 1] + 1];
+}
+
+export function findNameRange(name, query) {
+  return query && findRange(name, query.text, foldText);
+}
+
+export function findPhoneRange(formattedPhone, query) {
+  const ranges = query?.digitVariants.map((digits) => findRange(formattedPhone, digits, parseDigits));
+  return ranges?.find(Boolean) ?? null;
+}
+
+const foldedNames = new WeakMap();
+
+export function matchesConversation(conversation, query) {
+  if (!foldedNames.has(conversation)) foldedNames.set(conversation, foldText(conversation.contactName));
+  return (
+    foldedNames.get(conversation).includes(query.text) ||
+    query.digitVariants.some((digits) => conversation.contactPhone.includes(digits))
+  );
+}
