@@ -1,0 +1,3 @@
+export function createBrowserIdentityService(deviceIdentity) {
+  return deviceIdentity;
+}

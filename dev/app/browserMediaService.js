@@ -1,0 +1,3 @@
+export function createBrowserMediaService(deviceMedia) {
+  return deviceMedia;
+}

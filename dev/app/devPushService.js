@@ -1,0 +1,3 @@
+export function createDevPushService({ devicePush }) {
+  return devicePush;
+}

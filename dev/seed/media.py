@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+def seed_media(context: SeedContext) -> None:
+    pass

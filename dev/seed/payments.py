@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+def seed_payments(context: SeedContext) -> None:
+    pass
