@@ -1,3 +1,6 @@
+// React's component stacks make each warning hundreds of lines long.
+Error.stackTraceLimit = 15;
+
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',
@@ -14,3 +17,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createLayout(76),
   };
 });
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));

@@ -1,0 +1,69 @@
+function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+  };
+}
+
+/** A boolean of the device that starts as true. `setValue` changes it. */
+function createDeviceFlag() {
+  const flag = {
+    subscribe(listener) {
+      flag.setValue = listener;
+      listener(true);
+    },
+  };
+  return flag;
+}
+
+export function createStubPushService({ permission = 'granted', device = null, initialTap = null } = {}) {
+  let pendingTap = initialTap;
+  let openListener = null;
+  const push = {
+    permission,
+    getPermission: async () => push.permission,
+    register: async () => (push.permission === 'granted' ? device : null),
+    unregister: jest.fn(async () => {}),
+    showNotification: jest.fn(async () => {}),
+    dismissNotifications: jest.fn(async () => {}),
+    openSettings: jest.fn(),
+    onReceive(shouldShow) {
+      push.shouldShow = shouldShow;
+      return () => {};
+    },
+    onOpen(listener) {
+      openListener = listener;
+      if (pendingTap) listener(pendingTap);
+      return () => {};
+    },
+    acknowledgeOpen() {
+      pendingTap = null;
+    },
+    emitTap(tap) {
+      pendingTap = tap;
+      openListener(tap);
+    },
+  };
+  return push;
+}
+
+/** The services of `createApp`, in memory. */
+export function createStubServices({ server, token }) {
+  let idCount = 0;
+  return {
+    apiUrl: 'https://foyer.example',
+    httpAdapter: server.httpAdapter,
+    createSocket: server.createSocket,
+    createId: () => `id-${++idCount}`,
+    storage: createMemoryStorage(),
+    tokenStorage: { readToken: async () => token, writeToken: jest.fn(), deleteToken: jest.fn() },
+    network: createDeviceFlag(),
+    appState: createDeviceFlag(),
+    push: createStubPushService(),
+    identity: {},
+    media: {},
+  };
+}
