@@ -1,6 +1,8 @@
 from django.db import models
+from django.db.models.functions import Lower
 
 from apps.core.models import StudioModel
+from apps.message_templates.placeholders import count_variables
 
 
 class MessageTemplate(StudioModel):
@@ -13,3 +15,33 @@ class MessageTemplate(StudioModel):
     language = models.CharField(max_length=16)
     body_text = models.TextField()
     status = models.CharField(choices=Status, default=Status.PENDING)
+    rejection_reason = models.TextField(blank=True)
+
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    # Until the gateway has the submission: the end of the backoff, or of the lease of the submitting worker.
+    next_attempt_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint("studio", Lower("name"), "language", name="template_unique_name")
+        ]
+
+    @property
+    def is_approved(self) -> bool:
+        return self.status == self.Status.APPROVED
+
+    @property
+    def variable_count(self) -> int:
+        return count_variables(self.body_text)
+
+
+class QuickReply(StudioModel):
+    # Lower case, without whitespace and without the leading slash.
+    shortcut = models.CharField(max_length=30)
+    body = models.TextField()
+    created_by = models.ForeignKey("accounts.Member", null=True, on_delete=models.SET_NULL, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["studio", "shortcut"], name="quick_reply_unique_shortcut")
+        ]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.notes import views
+
+urlpatterns = [
+    path("conversations/<uuid:id>/notes", views.NoteListView.as_view()),
+    path("notes/<uuid:id>", views.NoteView.as_view()),
+]
