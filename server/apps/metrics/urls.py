@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.metrics import views
+
+urlpatterns = [path("home/metrics", views.HomeMetricsView.as_view())]
