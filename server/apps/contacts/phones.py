@@ -1,6 +1,9 @@
 import re
 
 import phonenumbers
+from babel.core import get_global
+
+from apps.core.errors import ApiError
 
 # Numbering plans in which the channel and people write the same mobile number differently.
 EQUIVALENT_FORMS = [
@@ -8,6 +11,8 @@ EQUIVALENT_FORMS = [
     (re.compile(r"^\+521(\d{10})$"), r"+52\1"),  # Mexico: with the former mobile prefix 1
     (re.compile(r"^\+549(\d{10})$"), r"+54\1"),  # Argentina: with the mobile prefix 9
 ]
+# Digits of any script, separators, and the direction marks that come with a number copied from a phone.
+TYPED_PHONE_PATTERN = re.compile(r"[\d\s+\uff0b()./\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069-]+")
 
 
 def normalize_international_phone(text: str) -> str:
@@ -30,3 +35,43 @@ def build_phone_key(phone: str) -> str:
     for pattern, replacement in EQUIVALENT_FORMS:
         phone = pattern.sub(replacement, phone)
     return phone
+
+
+def get_phone_region(timezone_name: str) -> str | None:
+    """Return the country code of a time zone, such as "PT", or None for a zone such as UTC."""
+    canonical_name = get_global("zone_aliases").get(timezone_name, timezone_name)
+    return get_global("zone_territories").get(canonical_name)
+
+
+def parse_complete_number(text: str, region: str | None) -> phonenumbers.PhoneNumber | None:
+    try:
+        number = phonenumbers.parse(text, region)
+    except phonenumbers.NumberParseException:
+        return None
+    result = phonenumbers.is_possible_number_with_reason(number)
+    return number if result == phonenumbers.ValidationResult.IS_POSSIBLE else None
+
+
+def parse_typed_phone(text: str, *, timezone_name: str) -> str:
+    """Return the E.164 form of a number that staff typed. A national number is in the time zone's country."""
+    if TYPED_PHONE_PATTERN.fullmatch(text):
+        digits = phonenumbers.normalize_digits_only(text)
+        has_plus = "+" in text or "\uff0b" in text
+        national = None if has_plus else parse_complete_number(digits, get_phone_region(timezone_name))
+        international = parse_complete_number(f"+{digits.removeprefix('00')}", None)
+        # A national number with a typo often has the length of a foreign one, so length alone is not enough.
+        is_international = has_plus or digits.startswith("00")
+        if international and not is_international and not phonenumbers.is_valid_number(international):
+            international = None
+        if number := national or international:
+            return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+    problem = "Expected a complete phone number, national or with a country code."
+    raise ApiError(f"phone: {problem}", code="invalid_phone", fields={"phone": [problem]})
+
+
+def list_digit_variants(text: str) -> list[str]:
+    """Return the digits to search for, with and without leading zeros; none unless `text` is a number."""
+    if not TYPED_PHONE_PATTERN.fullmatch(text):
+        return []
+    digits = phonenumbers.normalize_digits_only(text.replace("(0)", ""))
+    return sorted({digits, re.sub(r"^0{1,2}(?=\d{3})", "", digits)} - {""})

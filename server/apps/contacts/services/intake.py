@@ -1,18 +1,19 @@
-from apps.contacts.models import Contact, Lead
+from apps.contacts.models import MAX_NAME_LENGTH, Contact, Lead
 from apps.contacts.phones import build_phone_key
+from apps.contacts.services.leads import add_contact_change, adjust_stage_count, set_archived
 from apps.conversations.models import Conversation
 from apps.realtime.events import StudioEvents
 
-MAX_NAME_LENGTH = 100
+INBOUND_SOURCE = "chat"
 
 
 def create_contact_records(events: StudioEvents, *, contact: Contact, source: str) -> Conversation:
     """Insert `contact` with its lead and conversation. The caller then calls `save_conversation`."""
     contact.phone_key = build_phone_key(contact.phone)
     contact.save(force_insert=True)
-    Lead.objects.create(studio_id=events.studio_id, contact=contact, source=source)
-    events.add_resource_change("contacts", contact.id)
-    events.add_resource_change("leads")
+    lead = Lead.objects.create(studio_id=events.studio_id, contact=contact, source=source)
+    adjust_stage_count(events, lead.stage, 1)
+    add_contact_change(events, contact)
     return Conversation.objects.create(studio_id=events.studio_id, contact=contact)
 
 
@@ -32,8 +33,13 @@ def find_or_create_conversation(
         return create_contact_records(events, contact=contact, source=source)
 
     contact = conversation.contact
-    if name and name != contact.name and not contact.is_name_set_by_staff:
+    should_rename = bool(name) and name != contact.name and not contact.is_name_set_by_staff
+    should_restore = contact.archived and source == INBOUND_SOURCE
+    if should_rename:
         contact.name = name
+    if should_restore:
+        set_archived(events, contact, False)
+    if should_rename or should_restore:
         contact.save()
-        events.add_resource_change("contacts", contact.id)
+        add_contact_change(events, contact)
     return conversation
