@@ -70,6 +70,6 @@ module.exports = defineConfig([
     files: ['**/*.mjs', '**/*.config.js', 'plugins/**', 'benchmarks/**'],
     languageOptions: { globals: globals.node },
   },
-  // Playwright names a fixture's callback `use`, and requires a destructured first parameter.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
+  // Playwright names a fixture's callback `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -14,19 +14,12 @@ import portOffsets from './stack/ports.json';
 
 const isBrowser = Platform.OS === 'web';
 
-// The other processes run on the host that served this bundle, at fixed offsets from its port.
+// The server runs on the host that served this bundle, at a fixed offset from its port.
 const [hostname, appPort] = (isBrowser ? window.location.host : Constants.expoConfig.hostUri).split(':');
+const apiPort = Number(appPort) - portOffsets.app + portOffsets.api;
 
-function getProcessUrl(name) {
-  return `http://${hostname}:${Number(appPort) - portOffsets.app + portOffsets[name]}`;
-}
-
-const services = createDeviceServices(getProcessUrl('api'));
-services.push = createDevPushService({
-  devicePush: services.push,
-  isBrowser,
-  gatewayUrl: getProcessUrl('gateway'),
-});
+const services = createDeviceServices(`http://${hostname}:${apiPort}`);
+services.push = createDevPushService({ devicePush: services.push, isBrowser });
 
 if (isBrowser) {
   prepareBrowser();

@@ -5,8 +5,11 @@ import { createStudio } from './studio.mjs';
 export { expect };
 
 export const test = baseTest.extend({
-  /** A new studio without conversations. */
-  studio: async ({}, use) => use(await createStudio()),
+  /** The options of `createStudio`. Set them with `test.use`. */
+  studioOptions: [{}, { option: true }],
+
+  /** A new studio, by default without conversations. */
+  studio: async ({ studioOptions }, use) => use(await createStudio(studioOptions)),
 
   /** Maya Lindqvist, who has not written yet. */
   customer: async ({ studio }, use) => use(studio.createCustomer()),

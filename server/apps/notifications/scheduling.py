@@ -1,5 +1,12 @@
 from apps.conversations.models import Message
+from apps.core.queueing import enqueue_on_commit
+from apps.notifications.devices import query_recipient_devices
+from apps.notifications.models import PendingNotification
+from apps.notifications.tasks import send_notification
 
 
 def schedule_notification(message: Message) -> None:
-    """Called once per inbound message, after it is inserted, under the studio lock."""
+    """Call once per inbound message, in the transaction that inserts it."""
+    if query_recipient_devices(message.conversation).exists():
+        PendingNotification.objects.create(message=message)
+        enqueue_on_commit(send_notification, str(message.id))

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.notifications.views import DeviceView
+
+urlpatterns = [path("devices", DeviceView.as_view())]

@@ -27,5 +27,6 @@ CELERY_BEAT_SCHEDULE = {
     for task, interval_seconds in {
         "apps.accounts.tasks.delete_expired_credentials": 3600,
         "apps.conversations.tasks.requeue_due_messages": 10,
+        "apps.notifications.tasks.requeue_due_notifications": 10,
     }.items()
 }
