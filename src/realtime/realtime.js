@@ -1,21 +1,22 @@
-import { selectClaims } from '../store/session/selectors';
+import { selectToken } from '../store/session/selectors';
+import { selectSessionEpoch } from '../store/sync/selectors';
 import { startSynchronizer } from './synchronizer';
 
 /** Runs one synchronizer per session and studio. A renewed token keeps the running one. */
 export function createRealtime(store, services) {
-  let sessionKey = null;
+  let runningEpoch = null;
   let synchronizer = null;
 
   store.subscribe(() => {
-    const claims = selectClaims(store.getState());
-    const currentSessionKey = claims && `${claims.sessionId}:${claims.memberId}`;
-    if (currentSessionKey === sessionKey) {
+    const state = store.getState();
+    const currentEpoch = selectToken(state) ? selectSessionEpoch(state) : null;
+    if (currentEpoch === runningEpoch) {
       synchronizer?.handleStateChange();
       return;
     }
-    sessionKey = currentSessionKey;
+    runningEpoch = currentEpoch;
     synchronizer?.stop();
-    synchronizer = sessionKey ? startSynchronizer(store, services) : null;
+    synchronizer = runningEpoch === null ? null : startSynchronizer(store, services);
   });
 
   return {

@@ -70,6 +70,8 @@ export function openSocketConnection({ createSocket, onOpen, onLoss, onFrames, o
     reconnectNow() {
       if (!socket) connect();
     },
+    /** For a socket, or a connection attempt, that may be dead. */
+    replaceSocket: connect,
     /** For a socket that is known to be dead, before its timeout would show it. */
     dropSocket: handleLoss,
     sendFrame(frame) {

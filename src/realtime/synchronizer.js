@@ -17,13 +17,21 @@ export function startSynchronizer({ dispatch, getState }, { apiUrl, createSocket
   let isPassQueued = false;
   let gapTimer = null;
   let previousState = getState();
+  let socketToken = null;
 
   const scheduler = createRequestScheduler(queuePass);
   const connection = openSocketConnection({
-    createSocket: () => createSocket(`${apiUrl.replace(/^http/, 'ws')}/ws?token=${selectToken(getState())}`),
+    createSocket: () => {
+      socketToken = selectToken(getState());
+      return createSocket(`${apiUrl.replace(/^http/, 'ws')}/ws?token=${socketToken}`);
+    },
     onFrames: (frames) => dispatch(receiveFrames(frames)),
     onLoss: () => dispatch(connectionLost()),
-    onUnauthorized: () => dispatch(sessionExpired()),
+    onUnauthorized: () => {
+      // The expiry of the socket's token says nothing about a token that was renewed since.
+      if (socketToken === selectToken(getState())) dispatch(sessionExpired());
+      else connection.dropSocket();
+    },
     onOpen: () => {
       scheduler.clearBackoffs();
       dispatch(connectionOpened());
@@ -71,8 +79,13 @@ export function startSynchronizer({ dispatch, getState }, { apiUrl, createSocket
     const hasTurnedOn = (selectFlag) => selectFlag(state) && !selectFlag(oldState);
     updateGapTimer(selectHasGap(state));
     queuePass();
-    if (hasTurnedOn(selectIsOnline) || hasTurnedOn(selectIsForeground)) retryNow();
-    else if (selectIsOnline(oldState) && !selectIsOnline(state)) connection.dropSocket();
+    if (hasTurnedOn(selectIsOnline) || hasTurnedOn(selectIsForeground)) {
+      scheduler.clearBackoffs();
+      // A suspended app can lose its socket with no close event, which only the silence timeout would show.
+      connection.replaceSocket();
+    } else if (selectIsOnline(oldState) && !selectIsOnline(state)) {
+      connection.dropSocket();
+    }
   }
 
   function stop() {

@@ -4,7 +4,6 @@ import { persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { createHttpClient } from '../api/httpClient';
 import { createRealtime } from '../realtime/realtime';
-import { createOrderedRunner } from '../utils/orderedRunner';
 import { addCacheListeners } from './cache/listeners';
 import { addConversationListeners } from './conversations/listeners';
 import { foregroundChanged, networkChanged } from './device/slice';
@@ -13,13 +12,14 @@ import { sessionExpired } from './session/actions';
 import { addSessionListeners } from './session/listeners';
 import { selectToken } from './session/selectors';
 import { restoreSession } from './session/thunks';
+import { createSessionRunner } from './sync/epoch';
 
 /** Creates the store and starts it: it reads the storage, restores the session and synchronizes. */
 export function createStore(services) {
   // The third argument of every thunk.
   const extra = {
     services,
-    runInOrder: createOrderedRunner(),
+    runInOrder: createSessionRunner(() => store.getState()),
     request: createHttpClient({
       apiUrl: services.apiUrl,
       adapter: services.httpAdapter,
@@ -47,8 +47,12 @@ export function createStore(services) {
   });
   extra.realtime = createRealtime(store, services);
 
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
   services.network.subscribe((isOnline) => store.dispatch(networkChanged(isOnline)));
-  services.appState.subscribe((isForeground) => store.dispatch(foregroundChanged(isForeground)));
-  persistStore(store, null, () => store.dispatch(restoreSession()));
+  services.appState.subscribe((isForeground) => {
+    store.dispatch(foregroundChanged(isForeground));
+    // redux-persist writes from a timer, and timers stop in the background.
+    if (!isForeground) persistor.flush();
+  });
   return store;
 }

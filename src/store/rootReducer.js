@@ -3,7 +3,7 @@ import { createMigrate, persistReducer } from 'redux-persist';
 
 import { api } from '../api/api';
 import { cachedConversationsSlice, cachedInboxSlice } from './cache/slices';
-import { createSplitStorage } from './cache/splitStorage';
+import { createStorages } from './cache/storages';
 import { conversationsSlice } from './conversations/slice';
 import { deviceSlice } from './device/slice';
 import { directorySlice } from './directory/slice';
@@ -27,27 +27,16 @@ function clearOnSessionChange({ reducer }) {
   return (state, action) => reducer(isSessionChange(action) ? undefined : state, action);
 }
 
-/** When the storage is full, the cached conversations make room for the write. */
-function createPriorityStorage(storage, cacheStorage) {
-  return {
-    getItem: (key) => storage.getItem(key),
-    removeItem: (key) => storage.removeItem(key),
-    setItem: (key, value) =>
-      storage.setItem(key, value).catch(async () => {
-        await cacheStorage.removeItem(KEY_PREFIX + cachedConversationsSlice.name);
-        await storage.setItem(key, value);
-      }),
-  };
-}
-
 export function createRootReducer(storage) {
-  const cacheStorage = createSplitStorage(storage);
-  const priorityStorage = createPriorityStorage(storage, cacheStorage);
+  const { priorityStorage, cacheStorage, splitCacheStorage } = createStorages(
+    storage,
+    `${KEY_PREFIX}cachedConversations`,
+  );
 
   function persist(key, reducer, options) {
     const migrate = createMigrate(MIGRATIONS[key] ?? {});
     // With a timeout, a slow read would start from an empty state and then overwrite the stored one.
-    const config = { key, keyPrefix: KEY_PREFIX, version: STORAGE_VERSION, migrate, storage, timeout: 0 };
+    const config = { key, keyPrefix: KEY_PREFIX, version: STORAGE_VERSION, migrate, timeout: 0 };
     return persistReducer({ ...config, ...options }, reducer);
   }
 
@@ -63,9 +52,9 @@ export function createRootReducer(storage) {
     preferences: persist('preferences', preferencesSlice.reducer, { storage: priorityStorage }),
     drafts: persist('drafts', draftsSlice.reducer, { storage: priorityStorage }),
     directory: persist('directory', clearOnSessionChange(directorySlice), { storage: priorityStorage }),
-    cachedInbox: persist('cachedInbox', clearOnSessionChange(cachedInboxSlice)),
+    cachedInbox: persist('cachedInbox', clearOnSessionChange(cachedInboxSlice), { storage: cacheStorage }),
     cachedConversations: persist('cachedConversations', clearOnSessionChange(cachedConversationsSlice), {
-      storage: cacheStorage,
+      storage: splitCacheStorage,
       serialize: false,
       deserialize: false,
     }),

@@ -1,44 +1,49 @@
+// redux-persist's entry for the format version.
+const VERSION_ENTRY_NAME = '_persist';
+
 /**
- * A redux-persist storage that writes each top-level value of the state under its own key.
+ * Stores each top-level value of one state under its own key, `<prefix>:<name>`.
  * Android cannot read back one value past about 2 MB, and an unreadable key then loses only itself.
  */
-export function createSplitStorage(storage) {
+export function createSplitStorage(storage, prefix) {
+  // An entry that failed or was evicted counts as written: rewriting it would fill the storage again.
   let writtenState = {};
+  const buildKey = (name) => `${prefix}:${name}`;
 
-  async function listKeys(prefix) {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(`${prefix}:`));
+  async function listStoredNames() {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(buildKey('')));
+    return keys.map((key) => key.slice(buildKey('').length));
   }
 
-  async function readEntries(prefix, key) {
+  async function readEntry(name) {
     try {
-      return [[key.slice(prefix.length + 1), JSON.parse(await storage.getItem(key))]];
+      return [name, JSON.parse(await storage.getItem(buildKey(name)))];
     } catch {
-      await storage.removeItem(key);
-      return [];
+      return [name, null];
     }
   }
 
+  async function removeEntries(shouldRemove) {
+    const names = (await listStoredNames()).filter(shouldRemove);
+    await Promise.all(names.map((name) => storage.removeItem(buildKey(name))));
+  }
+
   return {
-    async getItem(prefix) {
-      const entries = await Promise.all((await listKeys(prefix)).map((key) => readEntries(prefix, key)));
-      writtenState = Object.fromEntries(entries.flat().filter(([, value]) => value !== null));
+    async getItem() {
+      const entries = await Promise.all((await listStoredNames()).map(readEntry));
+      writtenState = Object.fromEntries(entries.filter(([, value]) => value !== null));
       return writtenState;
     },
 
-    async setItem(prefix, state) {
-      const previousState = writtenState;
-      writtenState = { ...state };
-      const removedNames = Object.keys(previousState).filter((name) => !(name in state));
-      const changedEntries = Object.entries(state).filter(([name, value]) => value !== previousState[name]);
-      await Promise.all([
-        ...removedNames.map((name) => storage.removeItem(`${prefix}:${name}`)),
-        ...changedEntries.map(([name, value]) => storage.setItem(`${prefix}:${name}`, JSON.stringify(value))),
-      ]);
+    async setItem(state) {
+      const changedEntries = Object.entries(state).filter(([name, value]) => value !== writtenState[name]);
+      await removeEntries((name) => !(name in state));
+      writtenState = state;
+      await Promise.allSettled(
+        changedEntries.map(([name, value]) => storage.setItem(buildKey(name), JSON.stringify(value))),
+      );
     },
 
-    async removeItem(prefix) {
-      writtenState = {};
-      await Promise.all((await listKeys(prefix)).map((key) => storage.removeItem(key)));
-    },
+    evictEntries: () => removeEntries((name) => name !== VERSION_ENTRY_NAME),
   };
 }

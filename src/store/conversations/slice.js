@@ -24,7 +24,7 @@ export const conversationsSlice = createSlice({
     conversationsReceived(state, { payload: conversations }) {
       mergeConversations(state, conversations);
     },
-    /** A 404. Ids are never reused, so no version can bring the conversation back. */
+    /** The server's `not_found`, never a proxy's 404. Ids are never reused, so no version can bring the conversation back. */
     conversationNotFound(state, { payload: id }) {
       mergeConversations(state, [createTombstone({ id, version: Number.MAX_SAFE_INTEGER })]);
     },

@@ -37,7 +37,7 @@ export function fetchConversation(id) {
     try {
       dispatchInEpoch(conversationsReceived([await request({ url: `/conversations/${id}` })]));
     } catch (error) {
-      if (error.status !== 404) throw error;
+      if (error.code !== 'not_found') throw error;
       dispatchInEpoch(conversationNotFound(id));
     }
   };

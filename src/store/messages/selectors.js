@@ -9,6 +9,12 @@ const NO_MESSAGES = [];
 export const selectTimeline = (state, conversationId) => state.messages.timelines[conversationId];
 export const selectOpenConversationIds = (state) => state.messages.openIds;
 
+/** Whether the timeline is loaded and no message is known to be missing from it. */
+export function selectIsTimelineCurrent(state, conversationId) {
+  const timeline = selectTimeline(state, conversationId);
+  return Boolean(timeline?.isLoaded && !timeline.isStale && !timeline.isRefreshing);
+}
+
 /** The loaded messages, newest first. One that is older than the boundary is stored but not listed. */
 export const selectLoadedMessages = createSelector(
   [
@@ -43,8 +49,10 @@ function selectConfirmedMessages(state, conversationId) {
 export const selectVisibleMessages = createSelector(
   [selectConfirmedMessages, selectUnsentMessagesById, (state, conversationId) => conversationId],
   (confirmedMessages, unsentMessagesById, conversationId) => {
+    // The drafts and the cache are separate writes, so after a restart both can hold one message.
+    const isConfirmed = (message) => confirmedMessages.some(({ id }) => id === message.id);
     const unsentMessages = Object.values(unsentMessagesById).filter(
-      (message) => message.conversationId === conversationId,
+      (message) => message.conversationId === conversationId && !isConfirmed(message),
     );
     return [...unsentMessages.reverse(), ...confirmedMessages];
   },

@@ -17,6 +17,7 @@ function createTimeline() {
     // Moved only by fetches: an event that arrives after a gap would hide the gap.
     lastSyncedMessageId: null,
     isStale: true,
+    isRefreshing: false,
     hasRefreshFailed: false,
     isOlderPageRequested: false,
     hasOlderPageFailed: false,
@@ -99,13 +100,16 @@ export const messagesSlice = createSlice({
     },
     refreshSent: withTimeline((timeline) => {
       timeline.isStale = false;
+      timeline.isRefreshing = true;
     }),
     refreshFailed: withTimeline((timeline) => {
       timeline.isStale = true;
+      timeline.isRefreshing = false;
       timeline.hasRefreshFailed = true;
     }),
     /** `after` is the message id that was requested, or null for the newest page. */
     refreshReceived: withTimeline((timeline, { after, page }) => {
+      timeline.isRefreshing = false;
       if (timeline.lastSyncedMessageId !== after) return;
       if (after) mergeIntoTimeline(timeline, page.results);
       else applyPage(timeline, page);
@@ -140,7 +144,10 @@ export const messagesSlice = createSlice({
       })
       .addCase(resyncCompleted, (state, { payload }) => {
         removeDeletedTimelines(state, payload.conversations);
-        for (const timeline of Object.values(state.timelines)) timeline.isStale = true;
+        for (const timeline of Object.values(state.timelines)) {
+          timeline.isStale = true;
+          timeline.hasOlderPageFailed = false;
+        }
       })
       .addCase(conversationNotFound, (state, { payload: id }) => {
         delete state.timelines[id];

@@ -21,7 +21,7 @@ export function refreshTimeline(conversationId) {
       const page = await request({ url: `/conversations/${conversationId}/messages`, params: { after } });
       dispatchInEpoch(refreshReceived({ conversationId, after, page }));
     } catch (error) {
-      if (error.status === 404) dispatchInEpoch(conversationNotFound(conversationId));
+      if (error.code === 'not_found') dispatchInEpoch(conversationNotFound(conversationId));
       else if (error.status === 410) dispatchInEpoch(timelineReset({ conversationId }));
       else {
         dispatchInEpoch(refreshFailed({ conversationId }));
@@ -40,7 +40,9 @@ export function fetchOlderMessages(conversationId) {
       dispatchInEpoch(olderPageReceived({ conversationId, cursor, page }));
     } catch (error) {
       dispatchInEpoch(
-        error.status === 404 ? conversationNotFound(conversationId) : olderPageFailed({ conversationId }),
+        error.code === 'not_found'
+          ? conversationNotFound(conversationId)
+          : olderPageFailed({ conversationId }),
       );
     }
   };

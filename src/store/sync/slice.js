@@ -7,6 +7,8 @@ import { eventsReceived, resyncCompleted, syncReset } from './actions';
 const initialState = {
   // Incremented by each reset and session change. A response to a request of an earlier epoch is discarded.
   epoch: 0,
+  // Incremented by each session change only.
+  sessionEpoch: 0,
   // Every event up to this number is applied. It is null until the first reset.
   syncedSequence: null,
   // The events past syncedSequence that are already applied.
@@ -76,7 +78,11 @@ export const syncSlice = createSlice({
       .addCase(foregroundChanged, (state, { payload: isForeground }) => {
         if (isForeground) state.isResyncRequired = true;
       })
-      .addMatcher(isSessionChange, (state) => ({ ...initialState, epoch: state.epoch + 1 })),
+      .addMatcher(isSessionChange, (state) => ({
+        ...initialState,
+        epoch: state.epoch + 1,
+        sessionEpoch: state.sessionEpoch + 1,
+      })),
 });
 
 export const {
