@@ -21,6 +21,7 @@ function createDefaultRoutes({ member, conversations, messages }, getSequence) {
     }),
     'POST /auth/studio': { token: buildToken(member), memberships },
     'GET /members': buildPage([ADMIN, AGENT]),
+    'GET /auth/providers': buildPage([]),
     'GET /tags': buildPage([]),
     'GET /conversations': buildPage(conversations),
     'GET /conversations/counts': {

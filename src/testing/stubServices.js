@@ -63,7 +63,7 @@ export function createStubServices({ server, token }) {
     network: createDeviceFlag(),
     appState: createDeviceFlag(),
     push: createStubPushService(),
-    identity: {},
-    media: {},
+    identity: { subscribeToSignInLinks: () => () => {}, authorize: jest.fn() },
+    media: { deleteAttachment: jest.fn(), clearCache: jest.fn() },
   };
 }

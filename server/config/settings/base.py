@@ -35,6 +35,8 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "corsheaders.middleware.CorsMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -64,6 +66,9 @@ DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Foyer <no-reply@{urlsplit(P
 GATEWAY_URL = env.str("GATEWAY_URL").rstrip("/")
 GATEWAY_API_KEY = env.str("GATEWAY_API_KEY")
 GATEWAY_WEBHOOK_SECRET = env.str("GATEWAY_WEBHOOK_SECRET")
+
+if env.int("TRUSTED_PROXY_COUNT", default=0) > 0:
+    SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 
 if PUBLIC_URL.startswith("https://"):
     SECURE_SSL_REDIRECT = True

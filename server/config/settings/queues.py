@@ -26,7 +26,12 @@ CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval_seconds, "options": {"expires": interval_seconds}}
     for task, interval_seconds in {
         "apps.accounts.tasks.delete_expired_credentials": 3600,
+        "apps.assistant.tasks.recover_assistant_requests": 5,
         "apps.conversations.tasks.requeue_due_messages": 10,
+        "apps.media.tasks.delete_unsent_uploads": 3600,
+        "apps.media.tasks.requeue_due_downloads": 10,
+        "apps.message_templates.tasks.requeue_due_submissions": 30,
         "apps.notifications.tasks.requeue_due_notifications": 10,
+        "apps.payments.tasks.expire_due_payments": 60,
     }.items()
 }
