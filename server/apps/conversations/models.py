@@ -21,6 +21,8 @@ class Conversation(StudioModel):
         ASSISTANT_ESCALATED = "assistant_escalated"
         PAYMENT_FAILED = "payment_failed"
 
+    # Every write updates every index, and those in Meta already start with the studio.
+    studio = models.ForeignKey("accounts.Studio", on_delete=models.CASCADE, related_name="+", db_index=False)
     contact = models.OneToOneField("contacts.Contact", on_delete=models.CASCADE, related_name="conversation")
     version = models.BigIntegerField(default=0)
     assignee = models.ForeignKey(
@@ -59,10 +61,18 @@ class Conversation(StudioModel):
                 name="conversation_attention",
             ),
             models.Index(
-                fields=["studio"], condition=Q(archived=False, unread_count__gt=0), name="conversation_unread"
+                fields=["studio", "archived", *CONVERSATION_SORT_FIELDS],
+                condition=Q(unread_count__gt=0),
+                name="conversation_unread",
             ),
             models.Index(fields=["studio", "version"], name="conversation_version"),
-            GinIndex(fields=["tag_ids"], name="conversation_tags"),
+            models.Index(
+                fields=["studio", "last_inbound_at"],
+                include=["last_member_message_at"],
+                name="conversation_last_inbound",
+            ),
+            # With fastupdate, each lookup scans a list that holds every write since the last vacuum.
+            GinIndex(fields=["tag_ids"], name="conversation_tags", fastupdate=False),
         ]
 
     @property
@@ -116,6 +126,7 @@ class Message(StudioModel):
         READ = "read"
         FAILED = "failed"
 
+    studio = models.ForeignKey("accounts.Studio", on_delete=models.CASCADE, related_name="+", db_index=False)
     conversation = models.ForeignKey(
         Conversation, on_delete=models.CASCADE, related_name="messages", db_index=False
     )
@@ -165,6 +176,10 @@ class Message(StudioModel):
                 name="message_queued",
             ),
         ]
+
+    @property
+    def idempotency_key(self) -> str:
+        return f"{self.id}:{len(self.rejected_external_ids)}"
 
     @property
     def direction(self) -> str:

@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from apps.accounts.models import Member
-from apps.conversations.models import Conversation, ConversationTombstone, Message
+from apps.conversations.models import CONVERSATION_SORT_FIELDS, Conversation, ConversationTombstone, Message
 from apps.core.errors import ResetRequiredError
 from apps.core.models import get_or_raise
 from apps.realtime.events import get_committed_sequence
@@ -53,9 +53,13 @@ def count_conversations(member: Member) -> dict[str, int]:
     """Count each filter and the unread conversations, up to MAX_COUNT, so the cost has a bound."""
     conditions = {name: build_filter_condition(name, member) for name in FILTER_NAMES}
     conditions["unread"] = Q(unread_count__gt=0)
-    conversations = Conversation.for_studio(member.studio_id).filter(archived=False)
+    # Without the ordering, PostgreSQL may answer a LIMIT with a table scan that finds no match.
+    conversations = (
+        Conversation.for_studio(member.studio_id).filter(archived=False).order_by(*CONVERSATION_SORT_FIELDS)
+    )
     return {
-        name: conversations.filter(condition)[:MAX_COUNT].count() for name, condition in conditions.items()
+        name: conversations.filter(condition).values("id")[:MAX_COUNT].count()
+        for name, condition in conditions.items()
     }
 
 

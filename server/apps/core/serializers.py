@@ -1,10 +1,9 @@
-import re
 from datetime import UTC, datetime
 from typing import Any
 
 from rest_framework import serializers
 
-UNSTORABLE_PATTERN = re.compile("[\x00\ud800-\udfff]")
+from apps.core.text import sanitize_text
 
 
 def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> dict[str, Any]:
@@ -32,9 +31,7 @@ class ExternalTextField(serializers.CharField):
         super().__init__(required=False, default="", allow_blank=True, allow_null=True, **kwargs)
 
     def run_validation(self, data: Any = serializers.empty) -> str:
-        if data is serializers.empty or data is None:
-            return ""
-        return UNSTORABLE_PATTERN.sub("\ufffd", str(data)).strip()
+        return "" if data is serializers.empty else sanitize_text(data).strip()
 
 
 class ErrorSerializer(serializers.Serializer):

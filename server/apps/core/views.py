@@ -1,14 +1,11 @@
 from django.core.cache import cache
-from django.db import OperationalError, connection
+from django.db import connection
 from django.http import HttpRequest, JsonResponse
 from drf_spectacular.utils import extend_schema
-from redis import RedisError
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
-
-from apps.core.errors import UnavailableError
 
 
 class PublicView(APIView):
@@ -23,14 +20,10 @@ class HealthSerializer(serializers.Serializer):
 class HealthView(PublicView):
     @extend_schema(operation_id="getHealth", responses=HealthSerializer)
     def get(self, request: Request) -> Response:
-        try:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT 1")
-            cache.get("health")
-        except OperationalError as error:
-            raise UnavailableError("PostgreSQL is unreachable.") from error
-        except RedisError as error:
-            raise UnavailableError("Redis is unreachable.") from error
+        """Answers 503 while PostgreSQL or Redis is unavailable."""
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
+        cache.get("health")
         return Response({"status": "ok"})
 
 

@@ -1,13 +1,18 @@
 """The outbound client of the platform gateway. Callers decide whether and when to retry."""
 
+import math
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
+from email.utils import mktime_tz, parsedate_tz
 from functools import cache
 from typing import Any
 from urllib.parse import quote
 
 import httpx
 from django.conf import settings
+
+from apps.core.text import sanitize_text
 
 TIMEOUT_SECONDS = 10
 MAX_RETRY_COUNT = 5
@@ -48,15 +53,24 @@ def parse_body(response: httpx.Response) -> dict[str, Any]:
     return body if isinstance(body, dict) else {}
 
 
+def parse_retry_after(header: str) -> int:
+    """Return the seconds that a Retry-After header asks for, as a number or an HTTP date, or 0."""
+    try:
+        retry_date = parsedate_tz(header)
+        return math.ceil(mktime_tz(retry_date) - time.time() if retry_date else float(header))
+    except (ValueError, OverflowError):
+        return 0
+
+
 def raise_for_status(response: httpx.Response) -> None:
     status_code = response.status_code
     if response.is_success:
         return
     if response.is_client_error and status_code != 429:
         body = parse_body(response)
-        raise GatewayRejectedError(str(body.get("code", f"http_{status_code}")), str(body.get("message", "")))
-    retry_after = response.headers.get("Retry-After", "")
-    retry_after_seconds = int(retry_after) if retry_after.isdecimal() else 0
+        code = sanitize_text(body.get("code")) or f"http_{status_code}"
+        raise GatewayRejectedError(code, sanitize_text(body.get("message")))
+    retry_after_seconds = parse_retry_after(response.headers.get("Retry-After", ""))
     raise GatewayUnavailableError(f"Gateway answered with status {status_code}.", retry_after_seconds)
 
 

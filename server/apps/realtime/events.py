@@ -23,6 +23,11 @@ class StudioEvents:
         self.sequence += 1
         return self.sequence
 
+    def allocate_gap(self) -> int:
+        """Take a number that has no event, and announce it so that clients resynchronize."""
+        self.frames.append({"type": "heartbeat", "sequence": self.allocate_sequence()})
+        return self.sequence
+
     def add_frame(self, event_type: str, sequence: int, data: Any) -> None:
         self.frames.append({"type": event_type, "sequence": sequence, "data": data})
 
@@ -44,10 +49,11 @@ def lock_studio(studio_id: UUID) -> Iterator[StudioEvents]:
         if not values:
             raise NotFoundError(f"Studio with id={studio_id} does not exist.")
         events = StudioEvents(studio_id, values[0])
+        # Registered before the block's own commit hooks, so that the frames never wait for the task broker.
+        transaction.on_commit(lambda: publish_frames(studio_id=studio_id, frames=events.frames), robust=True)
         yield events
-        if events.frames:
-            counter.update(value=events.sequence)
-            publish_frames(studio_id=studio_id, frames=events.frames)
+        if events.frames and not counter.filter(value=values[0]).update(value=events.sequence):
+            raise RuntimeError(f"lock_studio was nested for studio_id={studio_id}: sequences would repeat.")
 
 
 def get_committed_sequence(studio_id: UUID) -> int:

@@ -1,11 +1,20 @@
+"""Publishing never blocks or fails its caller: clients detect a lost event by the gap in the sequence."""
+
+import asyncio
 import json
+import logging
+from functools import cache
+from threading import Thread
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
+
+logger = logging.getLogger(__name__)
+
+PUBLISH_TIMEOUT_SECONDS = 5
 
 Frame = dict[str, Any]
 
@@ -19,19 +28,33 @@ def build_frames_event(frames: list[Frame]) -> dict[str, Any]:
     return {"type": "forward_frames", "frames": [json.dumps(frame) for frame in frames]}
 
 
-def publish_on_commit(studio_id: UUID, event: dict[str, Any]) -> None:
-    """A failed publish is logged and does not fail the caller: clients detect the sequence gap."""
+@cache
+def get_publisher_loop() -> asyncio.AbstractEventLoop:
+    """The channel layer keeps one Redis connection per event loop, so one lasting loop reuses it."""
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="publisher", daemon=True).start()
+    return loop
 
-    def publish_event() -> None:
-        async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)(get_group_name(studio_id), event)
 
-    transaction.on_commit(publish_event, robust=True)
+async def send_to_studio(studio_id: UUID, event: dict[str, Any]) -> None:
+    try:
+        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+            await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(get_group_name(studio_id), event)
+    except Exception as error:
+        logger.warning("An event for studio_id=%s was not published: %r", studio_id, error)
+
+
+def publish_event(studio_id: UUID, event: dict[str, Any]) -> None:
+    asyncio.run_coroutine_threadsafe(send_to_studio(studio_id, event), get_publisher_loop())
 
 
 def publish_frames(*, studio_id: UUID, frames: list[Frame]) -> None:
-    publish_on_commit(studio_id, build_frames_event(frames))
+    """Publish `frames` now. Their transaction has committed."""
+    if frames:
+        publish_event(studio_id, build_frames_event(frames))
 
 
 def publish_access_change(*, studio_id: UUID, member_id: UUID) -> None:
-    """Make the member's sockets verify their token now, and close if it is revoked."""
-    publish_on_commit(studio_id, {"type": "verify_access", "member_id": str(member_id)})
+    """After commit, make the member's sockets verify their token, and close if it is revoked."""
+    event = {"type": "verify_access", "member_id": str(member_id)}
+    transaction.on_commit(lambda: publish_event(studio_id, event))

@@ -26,7 +26,7 @@ class InvalidSignatureError(ApiError):
 
 class EventEnvelopeSerializer(serializers.Serializer):
     type = serializers.CharField()
-    data = serializers.DictField()  # type: ignore[assignment]
+    data = serializers.JSONField(default=None, allow_null=True)  # type: ignore[assignment]
 
 
 def build_event_schema() -> PolymorphicProxySerializer:

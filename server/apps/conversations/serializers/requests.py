@@ -63,6 +63,8 @@ class SendMessageSerializer(serializers.Serializer):
         kind = attrs["kind"]
         if kind in MEDIA_KINDS and "media_id" not in attrs:
             raise serializers.ValidationError({"mediaId": f"Required for kind={kind}."})
+        if kind not in MEDIA_KINDS and "media_id" in attrs:
+            raise serializers.ValidationError({"mediaId": f"Not allowed for kind={kind}."})
         if kind == Message.Kind.TEMPLATE and "template_id" not in attrs:
             raise serializers.ValidationError({"templateId": f"Required for kind={kind}."})
         return attrs

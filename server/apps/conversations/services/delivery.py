@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from apps.conversations.models import Message
 from apps.conversations.services.statuses import record_message_status
+from apps.core.text import sanitize_text
 from apps.gateway.client import (
     MAX_RETRY_COUNT,
     TIMEOUT_SECONDS,
@@ -19,22 +20,30 @@ from apps.gateway.client import (
 from apps.media.signed_urls import build_media_url
 
 LEASE_DURATION = timedelta(seconds=2 * TIMEOUT_SECONDS)
+MAX_ATTEMPT_COUNT = 1 + MAX_RETRY_COUNT
+UNKNOWN_OUTCOME = {
+    "status": Message.Status.FAILED,
+    "error_code": "gateway_unavailable",
+    "is_outcome_known": False,
+}
 
 
 def deliver_queued_messages(conversation_id: UUID) -> int | None:
     """Send until the queue is empty or blocked. Return the seconds until a retry, if one is needed."""
     while message := lease_next_message(conversation_id):
         try:
-            outcome = post_message(message)
+            # The count passes the limit when workers died during the attempts.
+            outcome = post_message(message) if message.attempt_count <= MAX_ATTEMPT_COUNT else UNKNOWN_OUTCOME
         except GatewayUnavailableError as error:
-            if message.attempt_count <= MAX_RETRY_COUNT:
+            if message.attempt_count < MAX_ATTEMPT_COUNT:
                 return postpone_message(message, error.get_retry_delay(message.attempt_count))
-            outcome = {
-                "status": Message.Status.FAILED,
-                "error_code": "gateway_unavailable",
-                "is_outcome_known": False,
-            }
-        record_message_status(studio_id=message.studio_id, message_id=message.id, **outcome)
+            outcome = UNKNOWN_OUTCOME
+        record_message_status(
+            studio_id=message.studio_id,
+            message_id=message.id,
+            idempotency_key=message.idempotency_key,
+            **outcome,
+        )
     return None
 
 
@@ -64,12 +73,12 @@ def post_message(message: Message) -> dict[str, Any]:
         response = post_to_gateway(
             "/messages",
             build_gateway_body(message),
-            idempotency_key=f"{message.id}:{len(message.rejected_external_ids)}",
+            idempotency_key=message.idempotency_key,
             required_keys=("externalId",),
         )
     except GatewayRejectedError as error:
         return {"status": Message.Status.FAILED, "error_code": error.code, "error_text": str(error)}
-    return {"status": Message.Status.SENT, "external_id": str(response["externalId"])}
+    return {"status": Message.Status.SENT, "external_id": sanitize_text(response["externalId"])}
 
 
 def build_gateway_body(message: Message) -> dict[str, Any]:

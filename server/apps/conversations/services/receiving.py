@@ -1,10 +1,12 @@
-from datetime import datetime
+from datetime import UTC, datetime
 
 from apps.conversations.models import Conversation, Message
 from apps.conversations.services.versioning import insert_message
 from apps.core.clock import get_current_time, truncate_to_milliseconds
 from apps.media.models import Media
 from apps.realtime.events import StudioEvents
+
+EARLIEST_SENT_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 def is_message_recorded(events: StudioEvents, external_id: str) -> bool:
@@ -17,7 +19,7 @@ def is_message_recorded(events: StudioEvents, external_id: str) -> bool:
 
 
 def clamp_sent_time(sent_at: datetime) -> datetime:
-    return min(truncate_to_milliseconds(sent_at), get_current_time())
+    return truncate_to_milliseconds(min(max(sent_at, EARLIEST_SENT_TIME), get_current_time()))
 
 
 def record_inbound_message(

@@ -1,6 +1,8 @@
 from typing import Any
 from uuid import UUID, uuid4
 
+from django.db import IntegrityError
+
 from apps.accounts.models import Member
 from apps.conversations.models import Conversation, Message
 from apps.conversations.queries import get_conversation, get_message
@@ -70,7 +72,11 @@ def send_message(
     if sender:
         conversation.attention_reason = None
         conversation.last_member_message_at = now
-    insert_message(events, message)
+    try:
+        insert_message(events, message)
+    except IntegrityError as error:
+        # The studio lock does not exclude another studio's request with the same client id.
+        raise ConflictError(f"Message with id={message.id} conflicts with an existing message.") from error
     enqueue_on_commit(deliver_messages, str(conversation.id))
     return message
 
@@ -78,8 +84,8 @@ def send_message(
 def find_repeated_message(conversation: Conversation, message_id: UUID | None) -> Message | None:
     """Return the message that an earlier request created with the client's `message_id`."""
     message = Message.objects.filter(id=message_id).first() if message_id else None
-    if message and message.conversation_id != conversation.id:
-        raise NotFoundError(f"Message with id={message_id} is not in this conversation.")
+    if message and (message.conversation_id != conversation.id or message.direction == "in"):
+        raise NotFoundError(f"Message with id={message_id} is not an outbound message of this conversation.")
     return message
 
 

@@ -19,6 +19,13 @@ def get_status_rank(status: str, is_rejected: bool) -> int:
     return STATUS_RANKS[status]
 
 
+def is_send_superseded(message: Message, external_id: str, idempotency_key: str | None) -> bool:
+    """A report about a rejected send that a member has since retried says nothing about the new send."""
+    if idempotency_key is not None:
+        return idempotency_key != message.idempotency_key
+    return bool(external_id) and external_id in message.rejected_external_ids
+
+
 def record_message_status(
     *,
     studio_id: UUID,
@@ -28,14 +35,17 @@ def record_message_status(
     error_code: str = "",
     error_text: str = "",
     is_outcome_known: bool = True,
+    idempotency_key: str | None = None,
 ) -> None:
-    """Advance an outbound message. `is_outcome_known` is False for a failure by timeouts."""
+    """Advance an outbound message. `is_outcome_known` is False for a failure by timeouts.
+
+    A webhook identifies the send by `external_id`, a response by the `idempotency_key` of its request.
+    """
     is_rejected = status == Status.FAILED and is_outcome_known
     with lock_studio(studio_id) as events:
         outbound_messages = query_messages(studio_id).exclude(sender_type=Message.SenderType.CONTACT)
         message = outbound_messages.select_related("conversation__contact").filter(id=message_id).first()
-        # A report about a send that a member has since retried says nothing about the new send.
-        if message is None or (external_id and external_id in message.rejected_external_ids):
+        if message is None or is_send_superseded(message, external_id, idempotency_key):
             return
         if get_status_rank(status, is_rejected) <= get_status_rank(message.status, message.is_rejected):
             return

@@ -4,7 +4,7 @@ from uuid import UUID
 from apps.accounts.models import Member
 from apps.conversations.models import Conversation, Message
 from apps.conversations.queries import query_conversations
-from apps.conversations.services.versioning import save_conversation
+from apps.conversations.services.versioning import save_conversation, save_conversations
 from apps.core.errors import NotFoundError
 from apps.core.models import get_or_raise
 from apps.realtime.events import StudioEvents, lock_studio
@@ -33,8 +33,8 @@ def update_conversations(
         conversations = list(query_conversations(studio_id).filter(id__in=conversation_ids))
         if unknown_ids := set(conversation_ids) - {conversation.id for conversation in conversations}:
             raise NotFoundError(f"Conversation with id={min(unknown_ids)} does not exist.")
-        for conversation in conversations:
-            change_conversation(events, conversation, changes)
+        changed = [conversation for conversation in conversations if apply_changes(conversation, changes)]
+        save_conversations(events, changed, fields=[*TRIAGE_FIELDS, "read_sequence"])
     return conversations
 
 
@@ -51,6 +51,12 @@ def change_conversation(
     events: StudioEvents, conversation: Conversation, changes: ConversationChanges
 ) -> None:
     """Apply `changes`. A change with no effect takes no version and publishes no event."""
+    if apply_changes(conversation, changes):
+        save_conversation(events, conversation)
+
+
+def apply_changes(conversation: Conversation, changes: ConversationChanges) -> bool:
+    """Apply `changes` in memory, and return whether they had an effect."""
     previous_values = [getattr(conversation, name) for name in TRIAGE_FIELDS]
 
     conversation.assignee_id = changes.get("assignee_id", conversation.assignee_id)
@@ -65,8 +71,7 @@ def change_conversation(
     if changes.get("mark_handled"):
         conversation.attention_reason = None
 
-    if previous_values != [getattr(conversation, name) for name in TRIAGE_FIELDS]:
-        save_conversation(events, conversation)
+    return previous_values != [getattr(conversation, name) for name in TRIAGE_FIELDS]
 
 
 def mark_read(conversation: Conversation, read_version: int) -> None:

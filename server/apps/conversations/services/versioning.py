@@ -1,5 +1,9 @@
 """The only functions that write conversations and messages. Each write takes a version and adds its event."""
 
+from typing import Any
+
+from django.db.models import QuerySet
+
 from apps.conversations.models import Conversation, ConversationTombstone, Message
 from apps.conversations.serializers.entities import (
     ConversationSerializer,
@@ -14,6 +18,24 @@ def save_conversation(events: StudioEvents, conversation: Conversation) -> None:
     conversation.version = events.allocate_sequence()
     conversation.save()
     events.add_frame("conversation.updated", conversation.version, ConversationSerializer(conversation).data)
+
+
+def save_conversations(events: StudioEvents, conversations: list[Conversation], *, fields: list[str]) -> None:
+    """Save `fields` of existing conversations in one statement, with one event each."""
+    for conversation in conversations:
+        conversation.version = events.allocate_sequence()
+    # An upsert: `bulk_update` builds one CASE branch per row and field, which is many times slower.
+    Conversation.objects.bulk_create(
+        conversations, update_conflicts=True, unique_fields=["id"], update_fields=["version", *fields]
+    )
+    for data in ConversationSerializer(conversations, many=True).data:
+        events.add_frame("conversation.updated", data["version"], data)
+
+
+def change_conversations(events: StudioEvents, conversations: QuerySet[Conversation], **values: Any) -> None:
+    """Set `values` on any number of conversations in one UPDATE. Clients fetch them by resynchronizing."""
+    if conversations.exists():
+        conversations.update(version=events.allocate_gap(), **values)
 
 
 def delete_conversation(events: StudioEvents, conversation: Conversation) -> None:
