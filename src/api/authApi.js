@@ -1,4 +1,4 @@
-import { api } from './api';
+import { api, extractResults } from './api';
 
 export const authApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -8,7 +8,23 @@ export const authApi = api.injectEndpoints({
     verifyCode: build.mutation({
       query: ({ email, code }) => ({ method: 'POST', url: '/auth/code/verify', data: { email, code } }),
     }),
+    listIdentityProviders: build.query({
+      query: () => ({ url: '/auth/providers' }),
+      transformResponse: extractResults,
+    }),
+    redeemAuthorizationCode: build.mutation({
+      query: ({ code, codeVerifier }) => ({
+        method: 'POST',
+        url: '/auth/providers/token',
+        data: { code, codeVerifier },
+      }),
+    }),
   }),
 });
 
-export const { useRequestCodeMutation, useVerifyCodeMutation } = authApi;
+export const {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useListIdentityProvidersQuery,
+  useRedeemAuthorizationCodeMutation,
+} = authApi;

@@ -12,8 +12,12 @@ import { mediaRoutes } from '../screens/media/routes';
 import { paymentRoutes } from '../screens/payments/routes';
 import { replyToolRoutes } from '../screens/replyTools/routes';
 import { CodeScreen } from '../screens/signIn/CodeScreen';
+import { SignInLinkHandler } from '../screens/signIn/components/SignInLinkHandler';
+import { useSignInLink } from '../screens/signIn/hooks/useSignInLink';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
-import { selectMemberId } from '../store/session/selectors';
+import { StudioPickerScreen } from '../screens/signIn/StudioPickerScreen';
+import { TeamScreen } from '../screens/team/TeamScreen';
+import { selectMemberId, selectPendingSession } from '../store/session/selectors';
 import { useTheme } from '../theme';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
@@ -22,17 +26,24 @@ import { OverlayProviders } from './OverlayProviders';
 const Stack = createNativeStackNavigator();
 
 const SIGNED_OUT_ROUTES = { SignIn: SignInScreen, Code: CodeScreen };
+const STUDIO_CHOICE_ROUTES = { StudioPicker: StudioPickerScreen };
 
 const SIGNED_IN_ROUTES = {
   Tabs: MainTabs,
   Conversation: ConversationScreen,
   Archived: ArchivedScreen,
+  Team: TeamScreen,
   ...assistantRoutes,
   ...contactRoutes,
   ...mediaRoutes,
   ...paymentRoutes,
   ...replyToolRoutes,
 };
+
+function selectRoutes(state) {
+  if (selectMemberId(state)) return SIGNED_IN_ROUTES;
+  return selectPendingSession(state) ? STUDIO_CHOICE_ROUTES : SIGNED_OUT_ROUTES;
+}
 
 // A screen with other parameters is a new screen, so it never shows the state of the previous one.
 const getScreenId = ({ params }) => params?.conversationId ?? params?.contactId;
@@ -58,12 +69,15 @@ function DirectorySubscription() {
 export function RootNavigator({ onReady }) {
   const theme = useTheme();
   const memberId = useSelector(selectMemberId);
+  const routes = useSelector(selectRoutes);
+  const { link, clearLink } = useSignInLink();
 
   // The key drops every screen, sheet and toast of the previous member or studio.
   return (
     <NavigationContainer key={memberId} ref={navigationRef} theme={theme.navigation} onReady={onReady}>
       <OverlayProviders>
-        <RouteStack routes={memberId ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES} />
+        <RouteStack routes={routes} />
+        <SignInLinkHandler link={link} onHandled={clearLink} />
         {memberId && <DirectorySubscription />}
         {memberId && <NotificationBridge />}
       </OverlayProviders>

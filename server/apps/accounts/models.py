@@ -37,6 +37,8 @@ class Member(StudioModel):
     name = models.CharField(max_length=100)
     role = models.CharField(choices=Role)
     status = models.CharField(choices=Status, default=Status.INVITED)
+    # Incremented on removal, so that earlier tokens stay revoked after a new invitation.
+    access_version = models.PositiveIntegerField(default=0, db_default=0)
 
     is_authenticated = True
 
@@ -52,11 +54,22 @@ class AuthSession(UuidModel):
     """One sign-in on one device. Deleting it revokes its tokens in every studio."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="auth_sessions")
+    # The membership of the session's latest token.
+    current_member = models.ForeignKey(Member, on_delete=models.CASCADE, null=True, related_name="+")
     expires_at = models.DateTimeField()
 
 
 class SignInCode(UuidModel):
+    """A mailed code. Only a user's latest one is valid; the earlier ones count towards the request limits."""
+
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     code_hash = models.CharField(max_length=64)
     attempt_count = models.PositiveSmallIntegerField(default=0)
-    is_consumed = models.BooleanField(default=False)
+
+
+class AuthorizationCode(UuidModel):
+    """The single-use result of a sign-in at an identity provider, bound to the app's PKCE challenge."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    code_hash = models.CharField(max_length=64, unique=True)
+    code_challenge = models.CharField(max_length=43)

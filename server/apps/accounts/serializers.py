@@ -1,9 +1,11 @@
 import re
 
 from babel.numbers import get_currency_precision
+from django.conf import settings
 from rest_framework import serializers
 
 from apps.accounts.models import Member, Studio
+from apps.accounts.services.studios import MAX_NAME_LENGTH, normalize_email
 from apps.core.serializers import TimestampField
 
 
@@ -49,8 +51,40 @@ class MeSerializer(serializers.Serializer):
     serverTime = TimestampField(source="server_time")
 
 
+class NormalizedEmailField(serializers.EmailField):
+    """Validates the address in the form in which it is stored."""
+
+    def __init__(self) -> None:
+        super().__init__(max_length=254)
+
+    def to_internal_value(self, data: str) -> str:
+        return normalize_email(super().to_internal_value(data))
+
+
+class UpdateMeSerializer(serializers.Serializer):
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+
+    def validate_name(self, value: str) -> str:
+        return " ".join(value.split())
+
+
+class ChangeRoleSerializer(serializers.Serializer):
+    role = serializers.ChoiceField(Member.Role.choices)
+
+
+class InviteMemberSerializer(ChangeRoleSerializer):
+    email = NormalizedEmailField()
+
+
+class InvitationSerializer(MemberSerializer):
+    emailSent = serializers.SerializerMethodField(method_name="get_email_sent")
+
+    def get_email_sent(self, member: Member) -> bool:
+        return self.context["is_email_sent"]
+
+
 class SendCodeSerializer(serializers.Serializer):
-    email = serializers.EmailField(max_length=254)
+    email = NormalizedEmailField()
 
 
 class VerifyCodeSerializer(SendCodeSerializer):
@@ -65,3 +99,27 @@ class VerifyCodeSerializer(SendCodeSerializer):
 
 class SwitchStudioSerializer(serializers.Serializer):
     studioId = serializers.UUIDField(source="studio_id")
+
+
+class IdentityProviderSerializer(serializers.Serializer):
+    id = serializers.CharField()
+    label = serializers.CharField()  # type: ignore[assignment]
+
+
+class AuthorizationRequestSerializer(serializers.Serializer):
+    """The query of the app's OAuth request. The names are those of RFC 6749 and RFC 7636."""
+
+    redirect_uri = serializers.CharField()
+    state = serializers.CharField(max_length=200)
+    code_challenge = serializers.RegexField(r"^[A-Za-z0-9_-]{43}$")
+    code_challenge_method = serializers.ChoiceField(["S256"])
+
+    def validate_redirect_uri(self, value: str) -> str:
+        if value not in settings.OAUTH_REDIRECT_URIS:
+            raise serializers.ValidationError("Expected one of OAUTH_REDIRECT_URIS.")
+        return value
+
+
+class RedeemAuthorizationCodeSerializer(serializers.Serializer):
+    code = serializers.CharField(max_length=100)
+    codeVerifier = serializers.RegexField(r"^[A-Za-z0-9._~-]{43,128}$", source="code_verifier")

@@ -12,6 +12,7 @@ from apps.accounts.models import AuthSession, Member
 class TokenClaims:
     member_id: UUID
     session_id: UUID
+    access_version: int
 
 
 def issue_token(*, member: Member, session_id: UUID) -> str:
@@ -21,7 +22,9 @@ def issue_token(*, member: Member, session_id: UUID) -> str:
     token["memberId"] = str(member.id)
     token["studioId"] = str(member.studio_id)
     token["role"] = member.role
-    AuthSession.objects.filter(id=session_id).update(expires_at=timezone.now() + AccessToken.lifetime)
+    token["accessVersion"] = member.access_version
+    expires_at = timezone.now() + AccessToken.lifetime
+    AuthSession.objects.filter(id=session_id).update(current_member=member, expires_at=expires_at)
     return str(token)
 
 
@@ -31,12 +34,19 @@ def decode_token(encoded_token: str) -> TokenClaims | None:
         token = AccessToken(encoded_token)  # type: ignore[arg-type]
     except TokenError:
         return None
-    return TokenClaims(member_id=UUID(token["memberId"]), session_id=UUID(token["sessionId"]))
+    return TokenClaims(
+        member_id=UUID(token["memberId"]),
+        session_id=UUID(token["sessionId"]),
+        access_version=token["accessVersion"],
+    )
 
 
 def find_member(claims: TokenClaims) -> Member | None:
     """Return the member, or None once the membership is removed or the session is revoked."""
     members = Member.objects.select_related("studio").filter(
-        id=claims.member_id, status=Member.Status.ACTIVE, user__auth_sessions=claims.session_id
+        id=claims.member_id,
+        status=Member.Status.ACTIVE,
+        access_version=claims.access_version,
+        user__auth_sessions=claims.session_id,
     )
     return next(iter(members), None)

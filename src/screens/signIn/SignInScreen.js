@@ -1,27 +1,17 @@
 import Mail from 'lucide-react-native/icons/mail';
-import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useRequestCodeMutation } from '../../api/authApi';
-import { getErrorMessage } from '../../api/errorMessages';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { EMAIL_INPUT_PROPS, EMAIL_RULES } from '../../utils/emails';
-import { SIGN_IN_ERROR_MESSAGES } from './errorMessages';
+import { ProviderButtons } from './components/ProviderButtons';
+import { useEmailEntry } from './hooks/useEmailEntry';
 
-export function SignInScreen({ navigation }) {
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
-  const [requestCode, { isLoading }] = useRequestCodeMutation();
-
-  const submitEmail = handleSubmit(async (values) => {
-    const email = values.email.trim().toLowerCase();
-    const { error } = await requestCode(email);
-    if (error) setError('email', { message: getErrorMessage(error, SIGN_IN_ERROR_MESSAGES) });
-    else navigation.navigate('Code', { email });
-  });
+export function SignInScreen({ route }) {
+  const { control, isSending, submitEmail, enterCode } = useEmailEntry(route.params?.email);
 
   return (
     <Screen hasConnectionBanner={false}>
@@ -45,10 +35,14 @@ export function SignInScreen({ navigation }) {
           onSubmitEditing={submitEmail}
           {...EMAIL_INPUT_PROPS}
         />
-        <Button label="Send me a code" isLoading={isLoading} onPress={submitEmail} />
-        <Text variant="caption" color="textMuted" align="center" style={styles.footer}>
-          Use the e-mail your studio admin invited.
-        </Text>
+        <Button label="Send me a code" isLoading={isSending} onPress={submitEmail} />
+        <ProviderButtons />
+        <View style={styles.footer}>
+          <Button label="I already have a code" variant="text" size="small" onPress={enterCode} />
+          <Text variant="caption" color="textMuted" align="center">
+            Use the e-mail your studio admin invited.
+          </Text>
+        </View>
       </ScreenScrollView>
     </Screen>
   );
@@ -57,5 +51,5 @@ export function SignInScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { paddingTop: 64, paddingHorizontal: 24 },
   introduction: { gap: 8, marginTop: 8, marginBottom: 16 },
-  footer: { marginTop: 'auto', paddingTop: 16 },
+  footer: { marginTop: 'auto' },
 });

@@ -4,11 +4,15 @@ import { sessionExpired, sessionStarted, signedOut } from './actions';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { isRestored: false, token: null },
+  // `pendingSession` is `{token, memberships}` between a sign-in and the choice of a studio.
+  initialState: { isRestored: false, token: null, pendingSession: null },
   reducers: {
     sessionRestored(state, { payload: token }) {
       state.isRestored = true;
       state.token = token;
+    },
+    studioChoiceRequired(state, { payload: session }) {
+      state.pendingSession = session;
     },
     tokenRenewed(state, { payload: token }) {
       state.token = token;
@@ -19,10 +23,12 @@ export const sessionSlice = createSlice({
       .addCase(sessionStarted, (state, { payload }) => {
         state.isRestored = true;
         state.token = payload.token;
+        state.pendingSession = null;
       })
       .addMatcher(isAnyOf(sessionExpired, signedOut), (state) => {
         state.token = null;
+        state.pendingSession = null;
       }),
 });
 
-export const { sessionRestored, tokenRenewed } = sessionSlice.actions;
+export const { sessionRestored, studioChoiceRequired, tokenRenewed } = sessionSlice.actions;

@@ -2,11 +2,16 @@ import { jwtDecode } from 'jwt-decode';
 
 import { selectMe } from '../directory/selectors';
 import { sessionExpired, sessionStarted, signedOut } from './actions';
-import { selectStudioId, selectToken } from './selectors';
-import { sessionRestored, tokenRenewed } from './slice';
+import { selectClaims, selectPendingSession, selectStudioId, selectToken } from './selectors';
+import { sessionRestored, studioChoiceRequired, tokenRenewed } from './slice';
 
-function requestStudioSession(request, studioId) {
-  return request({ method: 'POST', url: '/auth/studio', data: { studioId } });
+/** The HTTP client sends only the token of a started session by itself. */
+function buildHeaders(pendingSession) {
+  return pendingSession ? { Authorization: `Bearer ${pendingSession.token}` } : {};
+}
+
+function requestStudioSession(request, studioId, headers) {
+  return request({ method: 'POST', url: '/auth/studio', data: { studioId }, headers });
 }
 
 export function restoreSession() {
@@ -30,17 +35,42 @@ function renewToken() {
   };
 }
 
+/** Takes the `{token, memberships}` of a sign-in. No studio loads until a member of several has chosen one. */
+export function completeSignIn(session) {
+  return (dispatch, getState) => {
+    if (selectToken(getState()) || selectPendingSession(getState())) dispatch(signOut());
+    dispatch(session.memberships.length > 1 ? studioChoiceRequired(session) : sessionStarted(session));
+  };
+}
+
 export function switchStudio(studioId) {
   return async (dispatch, getState, { request }) => {
+    const sessionId = selectClaims(getState())?.sessionId;
     const session = await requestStudioSession(request, studioId);
-    if (selectToken(getState())) dispatch(sessionStarted(session));
+    if (sessionId === selectClaims(getState())?.sessionId) dispatch(sessionStarted(session));
+  };
+}
+
+/** Opens a studio of the pending session. */
+export function chooseStudio(studioId) {
+  return async (dispatch, getState, { request }) => {
+    const pendingSession = selectPendingSession(getState());
+    const isStillPending = () => pendingSession === selectPendingSession(getState());
+    try {
+      const session = await requestStudioSession(request, studioId, buildHeaders(pendingSession));
+      if (isStillPending()) dispatch(sessionStarted(session));
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      if (isStillPending()) dispatch(sessionExpired());
+    }
   };
 }
 
 /** Signs out on this phone at once, whether or not the server can be reached. */
 export function signOut() {
   return (dispatch, getState, { request }) => {
-    request({ method: 'POST', url: '/auth/sign-out' }).catch(() => {});
+    const headers = buildHeaders(selectPendingSession(getState()));
+    request({ method: 'POST', url: '/auth/sign-out', headers }).catch(() => {});
     dispatch(signedOut());
   };
 }

@@ -11,6 +11,13 @@ from apps.realtime.events import lock_studio
 from apps.realtime.publishing import publish_access_change
 
 
+class NoInvitationError(NotFoundError):
+    code = "no_invitation"
+
+    def __init__(self) -> None:
+        super().__init__("No studio has invited this email.")
+
+
 def list_memberships(user_id: UUID) -> QuerySet[Member]:
     memberships = Member.objects.filter(user_id=user_id).exclude(status=Member.Status.REMOVED)
     return memberships.select_related("studio").order_by("created_at", "id")
@@ -19,7 +26,7 @@ def list_memberships(user_id: UUID) -> QuerySet[Member]:
 def get_invited_user(email: str) -> User:
     user = User.objects.filter(email=normalize_email(email)).first()
     if user is None or not list_memberships(user.id).exists():
-        raise NotFoundError("No studio has invited this email.", code="no_invitation")
+        raise NoInvitationError
     return user
 
 
@@ -32,8 +39,12 @@ def accept_invitation(member: Member) -> None:
 
 
 def start_session(user: User) -> str:
-    """Return a token for the user's oldest membership."""
-    member = list_memberships(user.id)[0]
+    """Return a token for the user's oldest active membership, or else for the oldest invitation."""
+    member = min(
+        list_memberships(user.id), key=lambda item: item.status != Member.Status.ACTIVE, default=None
+    )
+    if member is None:
+        raise NoInvitationError
     accept_invitation(member)
     session = AuthSession.objects.create(user=user, expires_at=timezone.now())
     return issue_token(member=member, session_id=session.id)

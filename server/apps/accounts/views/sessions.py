@@ -3,7 +3,6 @@ from uuid import UUID
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import AnonRateThrottle
 
 from apps.accounts.access import MemberView
 from apps.accounts.serializers import (
@@ -14,15 +13,9 @@ from apps.accounts.serializers import (
 )
 from apps.accounts.services.sessions import end_session, list_memberships, start_session, switch_studio
 from apps.accounts.services.sign_in_codes import request_sign_in_code, verify_sign_in_code
+from apps.accounts.throttles import SignInThrottle
 from apps.core.serializers import validate_input
 from apps.core.views import PublicView
-
-
-class SignInThrottle(AnonRateThrottle):
-    """Per client IP address, with room for a whole team behind one address."""
-
-    scope = "sign_in"
-    rate = "120/min"
 
 
 def build_session_response(*, token: str, user_id: UUID) -> Response:

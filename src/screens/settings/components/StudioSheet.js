@@ -4,11 +4,12 @@ import { Avatar } from '../../../components/Avatar';
 import { Sheet } from '../../../components/Sheet';
 import { OptionRow } from '../../../components/SheetRow';
 import { Spinner } from '../../../components/Spinner';
+import { switchStudio } from '../../../store/session/thunks';
 import { ROLES } from '../../team/roles';
 import { useStudioSwitch } from '../hooks/useStudioSwitch';
 
 export function StudioSheet({ isOpen, me, onClose }) {
-  const { pendingStudioId, openStudio } = useStudioSwitch();
+  const { pendingStudioId, openStudio } = useStudioSwitch(switchStudio);
   return (
     <Sheet isOpen={isOpen} title="Switch studio" onClose={onClose}>
       <View role="radiogroup" aria-label="Studio">

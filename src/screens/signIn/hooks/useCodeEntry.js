@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../../api/authApi';
 import { getErrorMessage, isRetryable } from '../../../api/errorMessages';
 import { useToast } from '../../../components/ToastProvider';
-import { sessionStarted } from '../../../store/session/actions';
+import { completeSignIn } from '../../../store/session/thunks';
 import { CODE_LENGTH } from '../components/CodeInput';
 import { SIGN_IN_ERROR_MESSAGES } from '../errorMessages';
 
@@ -33,7 +33,7 @@ export function useCodeEntry(email) {
 
   async function submitCode(enteredCode) {
     const { data, error } = await verifyCode({ email, code: enteredCode });
-    if (!error) return dispatch(sessionStarted(data));
+    if (!error) return dispatch(completeSignIn(data));
     if (!isRetryable(error)) setCode('');
     return setErrorMessage(getErrorMessage(error, SIGN_IN_ERROR_MESSAGES));
   }

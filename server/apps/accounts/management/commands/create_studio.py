@@ -2,12 +2,13 @@ from typing import Any
 from zoneinfo import available_timezones
 
 from babel.numbers import is_currency
-from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError, CommandParser
-from django.core.validators import validate_email
 from django.db import transaction
+from rest_framework.exceptions import ValidationError
 
+from apps.accounts.emails import EmailError, send_invitation
 from apps.accounts.models import Member
+from apps.accounts.serializers import NormalizedEmailField
 from apps.accounts.services.studios import create_invitation, create_studio
 
 
@@ -34,10 +35,10 @@ def parse_timezone(value: str) -> str:
 
 def parse_email(value: str) -> str:
     try:
-        validate_email(value.strip())
+        email = NormalizedEmailField().run_validation(value)
     except ValidationError:
         raise CommandError(f"--admin-email must be an email address, got {value!r}.") from None
-    return value
+    return email
 
 
 class Command(BaseCommand):
@@ -49,12 +50,17 @@ class Command(BaseCommand):
         parser.add_argument("--timezone", required=True, help="IANA name, such as Europe/Lisbon")
         parser.add_argument("--admin-email", required=True)
 
-    @transaction.atomic
     def handle(self, *args: Any, **options: Any) -> None:
-        studio = create_studio(
-            name=parse_name(options["name"]),
-            currency=parse_currency(options["currency"]),
-            timezone=parse_timezone(options["timezone"]),
-        )
-        create_invitation(studio=studio, email=parse_email(options["admin_email"]), role=Member.Role.ADMIN)
+        with transaction.atomic():
+            studio = create_studio(
+                name=parse_name(options["name"]),
+                currency=parse_currency(options["currency"]),
+                timezone=parse_timezone(options["timezone"]),
+            )
+            email = parse_email(options["admin_email"])
+            admin = create_invitation(studio=studio, email=email, role=Member.Role.ADMIN)
         self.stdout.write(str(studio.id))
+        try:
+            send_invitation(member=admin, inviter=None)
+        except EmailError as error:
+            self.stderr.write(f"{error} The studio exists, and {email} can sign in without the invitation.")

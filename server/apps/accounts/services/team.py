@@ -1,0 +1,114 @@
+from uuid import UUID
+
+from apps.accounts.emails import send_invitation
+from apps.accounts.models import AuthSession, Member
+from apps.accounts.services.sessions import list_memberships
+from apps.accounts.services.studios import create_invitation
+from apps.conversations.queries import query_conversations
+from apps.conversations.services.triage import change_conversation
+from apps.core.errors import ConflictError, ForbiddenError
+from apps.core.models import get_or_raise
+from apps.realtime.events import StudioEvents, lock_studio
+from apps.realtime.publishing import publish_access_change
+
+# Bounds how long one transaction holds the studio lock.
+UNASSIGN_BATCH_SIZE = 100
+
+
+def list_admin_ids(studio_id: UUID) -> set[UUID]:
+    """An invited admin does not count: nobody may ever sign in with that address."""
+    admins = Member.for_studio(studio_id).filter(role=Member.Role.ADMIN, status=Member.Status.ACTIVE)
+    return set(admins.values_list("id", flat=True))
+
+
+def verify_admin(actor: Member) -> None:
+    """Call under the studio lock: another admin may have demoted `actor` since the request began."""
+    if actor.id not in list_admin_ids(actor.studio_id):
+        raise ForbiddenError(f"Member with id={actor.id} is no longer an admin.")
+
+
+def verify_not_last_admin(member: Member) -> None:
+    if list_admin_ids(member.studio_id) == {member.id}:
+        raise ConflictError(f"Member with id={member.id} is the only active admin.", code="last_admin")
+
+
+def get_team_member(studio_id: UUID, member_id: UUID) -> Member:
+    return get_or_raise(Member.for_studio(studio_id).exclude(status=Member.Status.REMOVED), member_id)
+
+
+def publish_membership_change(member: Member) -> None:
+    """Refresh the studio switch on the user's devices that show another studio."""
+    for membership in list_memberships(member.user_id).exclude(id=member.id):
+        with lock_studio(membership.studio_id) as events:
+            events.add_resource_change("me")
+
+
+def rename_member(*, member: Member, name: str) -> None:
+    with lock_studio(member.studio_id) as events:
+        Member.objects.filter(id=member.id).update(name=name)
+        events.add_resource_change("members", member.id)
+
+
+def invite_member(*, actor: Member, email: str, role: str) -> Member:
+    """Invite the normalized `email`. A removed member gets the same row back, with their name and history."""
+    with lock_studio(actor.studio_id) as events:
+        verify_admin(actor)
+        member = Member.for_studio(actor.studio_id).filter(user__email=email).first()
+        if member is None:
+            member = create_invitation(studio=actor.studio, email=email, role=role)
+        elif member.status == Member.Status.REMOVED:
+            member.role, member.status = role, Member.Status.INVITED
+            member.save()
+        else:
+            code = "already_invited" if member.status == Member.Status.INVITED else "already_member"
+            raise ConflictError(f"email belongs to a member with status={member.status}.", code=code)
+        events.add_resource_change("members", member.id)
+    publish_membership_change(member)
+    return member
+
+
+def resend_invitation(*, actor: Member, member_id: UUID) -> None:
+    member = get_team_member(actor.studio_id, member_id)
+    if member.status != Member.Status.INVITED:
+        raise ConflictError(f"Member with id={member_id} has already signed in.", code="already_member")
+    send_invitation(member=member, inviter=actor)
+
+
+def change_role(*, actor: Member, member_id: UUID, role: str) -> Member:
+    with lock_studio(actor.studio_id) as events:
+        verify_admin(actor)
+        member = get_team_member(actor.studio_id, member_id)
+        if role != member.role:
+            verify_not_last_admin(member)
+            member.role = role
+            member.save()
+            events.add_resource_change("members", member.id)
+    return member
+
+
+def remove_member(*, actor: Member, member_id: UUID) -> None:
+    """Remove a member or revoke an invitation. The row stays, for the name. Repeating the call is safe."""
+    with lock_studio(actor.studio_id) as events:
+        verify_admin(actor)
+        member = Member.get_in_studio(actor.studio_id, member_id)
+        verify_not_last_admin(member)
+        member.status = Member.Status.REMOVED
+        member.access_version += 1
+        member.save()
+        # These devices return to Sign in, so their device tokens must go too.
+        AuthSession.objects.filter(current_member=member).delete()
+        publish_access_change(studio_id=member.studio_id, member_id=member.id)
+        events.add_resource_change("members", member.id)
+        unassigned_count = unassign_batch(events, member)
+    while unassigned_count == UNASSIGN_BATCH_SIZE:
+        with lock_studio(actor.studio_id) as events:
+            unassigned_count = unassign_batch(events, member)
+    publish_membership_change(member)
+
+
+def unassign_batch(events: StudioEvents, member: Member) -> int:
+    conversations = query_conversations(member.studio_id).filter(assignee_id=member.id)
+    batch = list(conversations.order_by("-last_message_at")[:UNASSIGN_BATCH_SIZE])
+    for conversation in batch:
+        change_conversation(events, conversation, {"assignee_id": None})
+    return len(batch)
