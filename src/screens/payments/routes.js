@@ -1,1 +1,3 @@
-export const paymentRoutes = {};
+import { ClassesScreen } from './ClassesScreen';
+
+export const paymentRoutes = { Classes: ClassesScreen };

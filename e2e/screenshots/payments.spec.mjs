@@ -1,0 +1,76 @@
+import { chooseMenuItem, getButton, openApp, openConversation, openTab } from '../support/app.mjs';
+import { fillCustomAmount, openPaymentSheet } from '../support/payments.mjs';
+import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
+import { createStudio } from '../support/studio.mjs';
+
+defineScreenshots('payment links', async ({ page, themeName, capture }) => {
+  const studio = await createStudio({ seed: 'busy' });
+  await openApp(page, studio.admin, { themeName });
+  await page.getByTestId('sales-tile').waitFor();
+  await capture('home');
+
+  await openTab(page, 'Inbox');
+  await openConversation(page, 'Jonas Weber');
+  await capture('payment-bubbles');
+
+  const sheet = await openPaymentSheet(page);
+  await getButton(sheet, 'Send link for €25.00').waitFor();
+  await capture('payment-link-class');
+  await fillCustomAmount(sheet, '1,250', '');
+  await getButton(sheet, 'Send link').click();
+  await capture('payment-link-invalid');
+  await fillCustomAmount(sheet, '1250', 'Private group class for six, ten Friday mornings');
+  (await holdRequests(page, /^\/payments\/links/))();
+  await getButton(sheet, /^Send link/).click();
+  await getButton(sheet, /^Retry link/).waitFor();
+  await capture('payment-link-retry');
+  await page.unrouteAll();
+  await getButton(sheet, /^Retry link/).click();
+  await sheet.waitFor({ state: 'hidden' });
+
+  await chooseMenuItem(page, 'Contact');
+  await page.getByRole('group', { name: 'Workshop' }).scrollIntoViewIfNeeded();
+  await capture('payment-history');
+});
+
+defineScreenshots('home states', async ({ page, themeName, capture }) => {
+  const studio = await createStudio();
+  const failRequests = await holdRequests(page, /^\/(home\/metrics|conversations\?)/);
+  await openApp(page, studio.admin, { themeName });
+  await page.getByRole('progressbar', { name: 'Loading the last 7 days' }).waitFor();
+  await capture('home-loading');
+
+  failRequests();
+  await page.getByText("Couldn't load the last 7 days").waitFor();
+  await capture('home-error');
+
+  await page.unrouteAll();
+  await page.reload();
+  await page.getByText('All caught up').waitFor();
+  await capture('home-empty');
+
+  await page.context().setOffline(true);
+  await capture('home-offline');
+});
+
+defineScreenshots('classes', async ({ page, themeName, capture }) => {
+  const { admin } = await createStudio();
+  await openApp(page, admin, { themeName });
+  await openTab(page, 'Settings');
+  await getButton(page, 'Classes').click();
+  await page.getByText('No classes yet').waitFor();
+  await capture('classes-empty');
+
+  const prices = {
+    'Trial class': 2500,
+    '10-class pack': 22000,
+    'Comprehensive reformer teacher training, autumn intake with exam': 1_000_000,
+  };
+  for (const [title, priceMinor] of Object.entries(prices))
+    await admin.callApi('POST', '/classes', { title, priceMinor });
+  await getButton(page, /^Comprehensive/).waitFor();
+  await capture('classes');
+
+  await getButton(page, /^Trial class/).click();
+  await capture('class-edit');
+});

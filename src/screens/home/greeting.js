@@ -1,0 +1,6 @@
+/** By the phone's time zone. */
+export function getGreeting(now) {
+  const hour = new Date(now).getHours();
+  if (hour >= 5 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useListClassesQuery } from '../../../api/paymentsApi';
+import { useSheetDiscardGuard } from '../../../components/SheetContext';
+import { parseAmount } from '../../../utils/money';
+import { collapseWhitespace } from '../textRules';
+
+function getClassTerms(classOffer) {
+  if (!classOffer) return null;
+  return { classId: classOffer.id, amountMinor: classOffer.priceMinor, description: classOffer.title };
+}
+
+function getCustomTerms({ amount, description }, studio) {
+  const { amountMinor } = parseAmount(amount, studio);
+  return amountMinor ? { amountMinor, description: collapseWhitespace(description) } : null;
+}
+
+/** `terms` is `{amountMinor, description, classId?}`, or null until there is an amount. */
+export function useLinkForm(studio) {
+  const classesQuery = useListClassesQuery();
+  const classes = classesQuery.data;
+  const [chosenMode, setMode] = useState(null);
+  const [chosenClassId, setClassId] = useState(null);
+  const { control, handleSubmit } = useForm({
+    mode: 'onTouched',
+    defaultValues: { amount: '', description: '' },
+  });
+  const values = useWatch({ control });
+  useSheetDiscardGuard(Boolean(values.amount.trim() || values.description.trim()));
+
+  const mode = chosenMode ?? (classes?.length === 0 ? 'custom' : 'class');
+  const classId = chosenClassId ?? classes?.[0]?.id;
+  const isCustom = mode === 'custom';
+  const terms = isCustom
+    ? getCustomTerms(values, studio)
+    : getClassTerms(classes?.find(({ id }) => id === classId));
+
+  /** Calls `onValid(terms)`, or shows the errors of the custom amount's fields. */
+  function submitTerms(onValid) {
+    return isCustom ? handleSubmit(() => onValid(terms))() : onValid(terms);
+  }
+
+  return { mode, setMode, classesQuery, classId, setClassId, control, terms, submitTerms };
+}
