@@ -30,6 +30,7 @@ export function HomeScreen() {
       <ScrollView
         ref={scrollRef}
         testID="home-content"
+        tabIndex={0}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
