@@ -1,0 +1,111 @@
+"""Compose a reply outside the studio lock, then check under it that the reply may still be sent."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from apps.assistant.composing.composer import compose_reply
+from apps.assistant.composing.types import NoReply, PaymentLinkReply, TextReply
+from apps.assistant.models import AssistantRequest
+from apps.assistant.queries import query_requests
+from apps.assistant.services.outcomes import record_no_reply, record_reply
+from apps.assistant.services.prompts import build_prompt, query_replies_after
+from apps.conversations.models import Message
+from apps.conversations.services.sending import send_message
+from apps.core.errors import ApiError
+from apps.payments.models import Payment
+from apps.payments.services.links import request_payment_link, send_payment_link
+from apps.realtime.events import lock_studio
+
+Reason = AssistantRequest.Reason
+# A Payment is a link that the gateway has created and that is not saved yet.
+Result = TextReply | Payment | NoReply
+
+MAX_AUTOMATIC_REPLY_COUNT = 10
+REPLY_LIMIT_PERIOD = timedelta(minutes=10)
+
+
+def query_current_request(request_id: UUID, last_sequence: int) -> QuerySet[AssistantRequest]:
+    """The request, unless it has ended or a later inbound message has extended it."""
+    return AssistantRequest.objects.filter(
+        id=request_id, last_sequence=last_sequence, status=AssistantRequest.Status.PENDING
+    ).select_related("conversation__studio", "conversation__contact")
+
+
+def process_request(request_id: UUID, last_sequence: int) -> None:
+    current_requests = query_current_request(request_id, last_sequence)
+    is_claimed_now = current_requests.filter(is_claimed=False).update(is_claimed=True)
+    if is_claimed_now and (request := current_requests.first()):
+        complete_request(request, prepare_result(request))
+
+
+def prepare_result(request: AssistantRequest) -> Result:
+    if reason := find_obstacle(request):
+        return NoReply(reason)
+    decision = compose_reply(build_prompt(request))
+    if isinstance(decision, NoReply):
+        return decision
+    if request.is_automatic and count_recent_replies(request) >= MAX_AUTOMATIC_REPLY_COUNT:
+        return NoReply(Reason.REPLY_LIMIT)
+    if not isinstance(decision, PaymentLinkReply):
+        return decision
+    try:
+        return request_payment_link(
+            studio=request.conversation.studio,
+            amount_minor=decision.offer.price_minor,
+            description=decision.offer.title,
+        )
+    except ApiError:
+        return NoReply(Reason.PAYMENT_LINK_FAILED)
+
+
+def complete_request(claimed_request: AssistantRequest, result: Result) -> None:
+    with lock_studio(claimed_request.studio_id) as events:
+        request = query_current_request(claimed_request.id, claimed_request.last_sequence).first()
+        if request is None:
+            return
+        if reason := find_obstacle(request):
+            result = NoReply(reason)
+        if isinstance(result, NoReply):
+            record_no_reply(events, request, result.reason)
+        elif isinstance(result, Payment):
+            record_reply(
+                events, request, send_payment_link(events, request.conversation, result, sender=None)
+            )
+        else:
+            request.learning, request.offered_class_id = result.learning, result.offered_class_id
+            record_reply(
+                events, request, send_message(events, request.conversation, sender=None, body=result.body)
+            )
+
+
+def find_obstacle(request: AssistantRequest) -> AssistantRequest.Reason | None:
+    """Return why nothing may be sent for `request` now, or None."""
+    conversation = request.conversation
+    replies = query_replies_after(conversation, request.last_sequence)
+    # An instruction asks for something else than the automatic reply that may have overtaken it.
+    if request.instruction:
+        replies = replies.filter(sender_type=Message.SenderType.MEMBER)
+    if replies.exists():
+        return Reason.ALREADY_ANSWERED
+    if conversation.is_assistant_paused:
+        return Reason.ASSISTANT_PAUSED
+    if not conversation.is_window_open:
+        return Reason.WINDOW_CLOSED
+    if request.expires_at <= timezone.now():
+        return Reason.TIMED_OUT
+    return None
+
+
+def count_recent_replies(request: AssistantRequest) -> int:
+    return (
+        query_requests(request.conversation)
+        .filter(
+            is_automatic=True,
+            status=AssistantRequest.Status.REPLIED,
+            created_at__gt=timezone.now() - REPLY_LIMIT_PERIOD,
+        )
+        .count()
+    )
