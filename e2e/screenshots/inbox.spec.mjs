@@ -1,13 +1,13 @@
 import {
-  chooseMenuItem,
+  chooseFilter,
   getButton,
   getRow,
-  openConversation,
   openInbox,
+  openTab,
   pressAndHold,
   swipeLeft,
 } from '../support/app.mjs';
-import { defineScreenshots } from '../support/screenshots.mjs';
+import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
 
 defineScreenshots('inbox', async ({ page, themeName, capture }) => {
@@ -22,22 +22,55 @@ defineScreenshots('inbox', async ({ page, themeName, capture }) => {
   await getButton(page, 'Archive').click();
   await capture('inbox-undo');
   await getButton(page, 'Undo').click();
+  await page.getByRole('searchbox').fill('07700 900-10');
+  await capture('inbox-search-phone');
+  await page.getByRole('searchbox').fill('nobody');
+  await capture('inbox-search-empty');
   await getButton(page, 'Clear search').click();
 
   await pressAndHold(getRow(page, 'Tomás'));
   await getRow(page, 'Priya').click();
   await capture('inbox-selection');
+  await getButton(page, 'Assign').click();
+  await capture('inbox-assign');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Cancel selection').click();
 
-  await openConversation(page, 'Maya');
-  await capture('conversation');
-  await getButton(page, 'Conversation menu').click();
-  await capture('conversation-menu');
-  await getButton(page, 'Close').click();
-  await chooseMenuItem(page, 'Assign');
-  await capture('conversation-assign');
-  await getButton(page, 'Close').click();
+  await page.getByTestId('conversation-list').hover();
+  await page.mouse.wheel(0, 600);
+  await getRow(page, 'Alexandria').hover();
+  await studio.createCustomer('Robin Vale').sendMessage('Thanks');
+  await getButton(page, 'New messages').waitFor();
+  await capture('inbox-long-content');
+
+  await chooseFilter(page, 'Tag');
+  await capture('inbox-tag-filter');
+  await chooseFilter(page.getByRole('dialog'), 'Injury');
+  await capture('inbox-tag');
+
+  await getButton(page, 'Archived').click();
+  await capture('archived');
   await getButton(page, 'Back').click();
-  await openConversation(page, 'Amara');
-  await capture('conversation-closed-window');
+  await chooseFilter(page, 'All');
+  await page.context().setOffline(true);
+  await capture('inbox-offline');
+});
+
+defineScreenshots('inbox states', async ({ page, themeName, capture }) => {
+  const studio = await createStudio();
+  await page.addInitScript(() => localStorage.setItem('foyer.push.permission', 'denied'));
+  const failRequests = await holdRequests(page, /^\/conversations\?/);
+  await openInbox(page, studio.admin, { themeName });
+  await capture('inbox-loading');
+  failRequests();
+  await page.getByText("Couldn't load conversations").last().waitFor();
+  await capture('inbox-error');
+  await page.unrouteAll();
+  await page.getByText('No conversations yet').waitFor();
+  await capture('inbox-empty');
+  await getButton(page, 'Archived').click();
+  await capture('archived-empty');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Settings');
+  await capture('settings-notifications-blocked');
 });

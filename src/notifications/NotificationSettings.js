@@ -32,17 +32,17 @@ function PermissionBanner() {
   return (
     <Touchable
       role="link"
-      label="Notifications are blocked on this phone. Open system settings"
+      label="Notifications are blocked. Allow them in system settings"
       onPress={push.openSettings}
       style={styles.banner}
     >
       <Icon icon={BellOff} color="warning" />
       <View style={styles.texts}>
         <Text variant="secondary" weight="semibold" color="warning">
-          Notifications are blocked on this phone
+          Notifications are blocked
         </Text>
         <Text variant="secondary" color="warning">
-          Open system settings to allow them.
+          Allow them in system settings.
         </Text>
       </View>
       <Icon icon={ChevronRight} size={18} color="warning" />

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, getCurrentRoute, navigateTo, pressControl, renderApp } from '../testing/renderApp';
 import { AGENT, buildConversation, buildMessage, STUDIO } from '../testing/samples';
@@ -79,8 +79,7 @@ test('turning notifications off removes the device token from the server', async
   const { server } = await renderWithPush({ device: DEVICE });
   await pressControl('tab', 'Settings');
 
-  fireEvent(screen.getByRole('switch', { name: 'Notifications' }), 'valueChange', false);
-  await advanceTime();
+  await pressControl('switch', 'Notifications');
 
   expect(server.listRequests('DELETE /devices')).toHaveLength(1);
 });

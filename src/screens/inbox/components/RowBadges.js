@@ -10,6 +10,18 @@ import { AttentionBadge } from '../../triage/components/AttentionBadge';
 
 const NARROW_WIDTH = 360;
 
+export function AssigneeLabel({ assignee }) {
+  if (!assignee) return null;
+  return (
+    <View style={styles.assignee}>
+      <Icon icon={UserRound} size={12} color="textMuted" />
+      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.badge}>
+        {assignee}
+      </Text>
+    </View>
+  );
+}
+
 /** One line: the most urgent status, the tags that fit, and the assignee. */
 export function RowBadges({ attentionReason, description }) {
   const { width, fontScale } = useWindowDimensions();
@@ -21,7 +33,6 @@ export function RowBadges({ attentionReason, description }) {
     attentionReason && <AttentionBadge key="attention" reason={attentionReason} style={styles.badge} />,
     windowWarning && <Badge key="window" label={windowWarning} icon={Clock} style={styles.badge} />,
   ].filter(Boolean);
-  if (!statusBadge && tags.length === 0 && !assignee) return null;
 
   const badgeLimit = width / fontScale < NARROW_WIDTH ? 1 : 2;
   const visibleTags = tags.slice(0, badgeLimit - (statusBadge ? 1 : 0));
@@ -35,14 +46,7 @@ export function RowBadges({ attentionReason, description }) {
         ))}
         {hiddenTagCount > 0 && <Badge label={`+${hiddenTagCount}`} />}
       </View>
-      {assignee && (
-        <View style={styles.assignee}>
-          <Icon icon={UserRound} size={12} color="textMuted" />
-          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.badge}>
-            {assignee}
-          </Text>
-        </View>
-      )}
+      <AssigneeLabel assignee={assignee} />
     </View>
   );
 }

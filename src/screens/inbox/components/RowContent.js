@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { createThemedStyles, radius, SCREEN_PADDING } from '../../../theme';
 import { formatPhone } from '../../../utils/names';
 import { findNameRange, findPhoneRange } from '../../../utils/search';
-import { RowBadges } from './RowBadges';
+import { AssigneeLabel, RowBadges } from './RowBadges';
 
 function PreviewLine({ sender, preview, isUnread }) {
   const styles = useStyles();
@@ -45,6 +45,8 @@ function findHighlights({ contactName, contactPhone }, query) {
 export function RowContent({ conversation, description, searchQuery, isSelected }) {
   const styles = useStyles();
   const isUnread = conversation.unreadCount > 0;
+  const { tags, hasFailure, windowWarning } = description;
+  const hasBadges = Boolean(conversation.attentionReason || hasFailure || windowWarning || tags.length);
   const { titleRange, phone, phoneRange } = findHighlights(conversation, searchQuery);
 
   return (
@@ -86,10 +88,11 @@ export function RowContent({ conversation, description, searchQuery, isSelected 
           ) : (
             <PreviewLine sender={description.sender} preview={description.preview} isUnread={isUnread} />
           )}
+          {!hasBadges && <AssigneeLabel assignee={description.assignee} />}
           {conversation.pinned && <Icon icon={Pin} size={15} color="textMuted" />}
           <CountBadge count={conversation.unreadCount} />
         </View>
-        <RowBadges attentionReason={conversation.attentionReason} description={description} />
+        {hasBadges && <RowBadges attentionReason={conversation.attentionReason} description={description} />}
       </View>
     </View>
   );

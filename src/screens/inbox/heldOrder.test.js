@@ -1,0 +1,35 @@
+import { buildConversation } from '../../testing/samples';
+import { applyHeldOrder, hasNewMessages } from './heldOrder';
+
+function buildRow(id, hour, overrides) {
+  const time = `2026-01-01T${hour}:00:00.000Z`;
+  return buildConversation({ id, lastMessageAt: time, lastInboundAt: time, ...overrides });
+}
+
+const HELD_ROWS = [buildRow('a', 12), buildRow('b', 11)];
+
+function listShownIds(rows) {
+  return applyHeldOrder(rows, HELD_ROWS).rows.map(({ id }) => id);
+}
+
+test('a row with a new message keeps its index', () => {
+  expect(listShownIds([buildRow('b', 13), buildRow('a', 12)])).toEqual(['a', 'b']);
+});
+
+test('a row that would enter above is not shown', () => {
+  expect(listShownIds([buildRow('new', 13), ...HELD_ROWS])).toEqual(['a', 'b']);
+});
+
+test('the rows of a later page follow', () => {
+  expect(listShownIds([...HELD_ROWS, buildRow('c', 10)])).toEqual(['a', 'b', 'c']);
+});
+
+test("a customer's message counts as new", () => {
+  expect(hasNewMessages([buildRow('b', 13)], HELD_ROWS)).toBe(true);
+});
+
+test("a teammate's reply does not count as new", () => {
+  expect(hasNewMessages([buildRow('b', 13, { lastInboundAt: HELD_ROWS[1].lastInboundAt })], HELD_ROWS)).toBe(
+    false,
+  );
+});

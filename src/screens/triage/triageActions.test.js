@@ -1,0 +1,29 @@
+import { buildConversation } from '../../testing/samples';
+import { createTriageActions } from './triageActions';
+
+function runAction(actionName, ...actionArguments) {
+  const performAction = jest.fn();
+  createTriageActions(performAction)[actionName](...actionArguments);
+  return performAction.mock.calls[0][0];
+}
+
+test('undoing a bulk assignment gives each conversation its own assignee back', () => {
+  const conversations = [
+    buildConversation({ id: 'a', assigneeId: null }),
+    buildConversation({ id: 'b', assigneeId: 'ana' }),
+    buildConversation({ id: 'c', assigneeId: 'leo' }),
+  ];
+
+  expect(runAction('setAssignee', conversations, 'leo', 'Leo').undoUpdates).toEqual([
+    { ids: ['a'], changes: { assigneeId: null } },
+    { ids: ['b'], changes: { assigneeId: 'ana' } },
+  ]);
+});
+
+test('undoing Mark read marks only the conversations that were unread', () => {
+  const conversations = [buildConversation({ id: 'a', unreadCount: 2 }), buildConversation({ id: 'b' })];
+
+  expect(runAction('markRead', conversations).undoUpdates).toEqual([
+    { ids: ['a'], changes: { markUnread: true } },
+  ]);
+});

@@ -1,0 +1,32 @@
+import { formatDay, formatDuration } from './dates';
+import { formatWindowTimeLeft } from './replyWindow';
+
+const NOW = new Date(2026, 2, 10, 0, 5).getTime();
+const MINUTE_MS = 60_000;
+
+test('ten minutes ago is Yesterday just after midnight', () => {
+  expect(formatDay(NOW - 10 * MINUTE_MS, NOW)).toBe('Yesterday');
+});
+
+test('a date in another year names the year', () => {
+  expect(formatDay(new Date(2025, 11, 12), NOW)).toContain('2025');
+});
+
+test.each([
+  [0, '1 min'],
+  [59, '59 min'],
+  [60, '1 h'],
+  [24 * 60, '1 d'],
+])('%d minutes read as %j', (minuteCount, expected) => {
+  expect(formatDuration(NOW, NOW + minuteCount * MINUTE_MS)).toBe(expected);
+});
+
+test.each([
+  [0, '23 h to reply'],
+  [24 * 60 - 1, '1 min to reply'],
+  [24 * 60, null],
+])('%d minutes after the last inbound message, the window reads %j', (minuteCount, expected) => {
+  const lastInboundAt = new Date(NOW - minuteCount * MINUTE_MS).toISOString();
+
+  expect(formatWindowTimeLeft({ lastInboundAt }, NOW)).toBe(expected);
+});
