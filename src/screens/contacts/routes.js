@@ -1,1 +1,11 @@
-export const contactRoutes = {};
+import { ArchivedContactsScreen } from './ArchivedContactsScreen';
+import { ContactScreen } from './ContactScreen';
+import { EditContactScreen } from './EditContactScreen';
+import { NewContactScreen } from './NewContactScreen';
+
+export const contactRoutes = {
+  Contact: ContactScreen,
+  EditContact: EditContactScreen,
+  NewContact: NewContactScreen,
+  ArchivedContacts: ArchivedContactsScreen,
+};

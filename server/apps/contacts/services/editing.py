@@ -9,6 +9,7 @@ from apps.contacts.services.intake import create_contact_records
 from apps.contacts.services.leads import add_contact_change, adjust_stage_count, set_archived
 from apps.conversations.services.versioning import delete_conversation, save_conversation
 from apps.core.errors import ApiError, ConflictError
+from apps.media.cleanup import delete_conversation_media
 from apps.realtime.events import lock_studio
 
 MAX_CUSTOM_FIELD_COUNT = 50
@@ -90,6 +91,7 @@ def delete_contact(*, studio_id: UUID, contact_id: UUID) -> None:
             )
         if not contact.archived:
             adjust_stage_count(events, contact.lead.stage, -1)
+        delete_conversation_media(contact.conversation.id)
         delete_conversation(events, contact.conversation)
         add_contact_change(events, contact)
         events.add_resource_change("metrics")

@@ -1,0 +1,78 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { Badge, TagBadge } from '../../../components/Badge';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { MIN_TARGET_SIZE } from '../../../theme';
+import { useLeadTags } from '../../leads/hooks/useLeadTags';
+import { TagsSheet } from '../../triage/components/TagsSheet';
+import { getDisplayName } from '../contactText';
+import { useStoredConversation } from '../hooks/useStoredConversation';
+
+function ContactTags({ lead }) {
+  const isOnline = useIsOnline();
+  const tags = useLeadTags(lead);
+  const { conversation, loadConversation } = useStoredConversation(lead.conversationId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet() {
+    loadConversation();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <Touchable
+        label={tags.length > 0 ? `Tags: ${tags.map(({ name }) => name).join(', ')}` : 'Add tag'}
+        disabled={!isOnline}
+        onPress={openSheet}
+        style={styles.tags}
+      >
+        {tags.map((tag) => (
+          <TagBadge key={tag.id} tag={tag} />
+        ))}
+        <Badge label={tags.length > 0 ? 'Tag' : 'Add tag'} icon={Plus} />
+      </Touchable>
+      {conversation && (
+        <TagsSheet
+          isOpen={isSheetOpen}
+          conversations={[conversation]}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ContactProfile({ contact }) {
+  return (
+    <View style={styles.profile}>
+      <Avatar name={contact.name} size={88} />
+      <Text role="heading" variant="largeTitle" align="center" style={styles.name}>
+        {getDisplayName(contact)}
+      </Text>
+      {contact.archived && <Badge label="Archived" tone="warning" icon={Archive} style={styles.archived} />}
+      <ContactTags lead={contact.lead} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { alignItems: 'center', marginBottom: -12 },
+  name: { marginTop: 8, fontSize: 26, lineHeight: 32 },
+  archived: { marginTop: 6 },
+  tags: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: 8,
+  },
+});

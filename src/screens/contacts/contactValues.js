@@ -1,0 +1,50 @@
+import { formatPhone } from '../../utils/names';
+
+export const MAX_CUSTOM_FIELD_COUNT = 50;
+
+const TEXT_FIELD_NAMES = ['name', 'phone', 'email'];
+
+/** `[{name, value}]`, sorted by name: the server's map has no order. */
+export function listCustomFields({ customFields }) {
+  return Object.entries(customFields)
+    .map(([name, value]) => ({ name, value }))
+    .sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function buildFormValues(contact) {
+  const { name, phone, email } = contact;
+  return { name, phone: formatPhone(phone), email, customFields: listCustomFields(contact) };
+}
+
+function mapCustomFields(rows) {
+  return new Map(rows.map(({ name, value }) => [name.trim(), value.trim()]).filter(([name]) => name));
+}
+
+/**
+ * The request body that turns `initialValues` into `values`. It holds only what this member changed, so it
+ * keeps a teammate's change to another field. A removed or renamed custom field becomes null.
+ */
+export function buildChanges(initialValues, values) {
+  const changes = Object.fromEntries(
+    TEXT_FIELD_NAMES.map((name) => [name, values[name].trim()]).filter(
+      ([name, value]) => value !== initialValues[name],
+    ),
+  );
+  const initialFields = mapCustomFields(initialValues.customFields);
+  const fields = mapCustomFields(values.customFields);
+  const fieldChanges = [...new Set([...initialFields.keys(), ...fields.keys()])]
+    .filter((name) => fields.get(name) !== initialFields.get(name))
+    .map((name) => [name, fields.get(name) ?? null]);
+  return fieldChanges.length > 0 ? { ...changes, customFields: Object.fromEntries(fieldChanges) } : changes;
+}
+
+/** Returns true, or the error of the name at `index` of `rows`. A wholly blank row is valid, and is ignored. */
+export function validateFieldName(rows, index) {
+  const names = rows.map(({ name }) => name.trim().toLowerCase());
+  if (!names[index]) return !rows[index].value.trim() || 'Give this field a name';
+  return names.indexOf(names[index]) === index || 'There’s already a field with this name';
+}
+
+export function validateFieldValue({ name, value }) {
+  return Boolean(value.trim()) || !name.trim() || 'Enter a value, or remove this field';
+}

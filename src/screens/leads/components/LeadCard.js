@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { Badge, TagBadge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { SCREEN_PADDING } from '../../../theme';
+import { getContactTitle } from '../../../utils/names';
+import { useLeadTags } from '../hooks/useLeadTags';
+import { getSourceLabel } from '../sources';
+import { formatTimeInStage, STAGES } from '../stages';
+
+const AVATAR_SIZE = 44;
+const SKELETON_NAME_WIDTHS = ['55%', '40%', '65%', '45%', '50%'];
+
+function StageLine({ lead, onPress }) {
+  const isOnline = useIsOnline();
+  const [firstTag, ...otherTags] = useLeadTags(lead);
+  const timeInStage = useServerTime((now) => formatTimeInStage(lead.stageChangedAt, now));
+  const { label, tone } = STAGES[lead.stage];
+  return (
+    <View style={styles.stageLine}>
+      <Chip
+        label={label}
+        accessibilityLabel={`Stage of ${getContactTitle(lead)}: ${label}`}
+        trailingIcon={ChevronDown}
+        tone={tone}
+        size="small"
+        disabled={!isOnline}
+        onPress={onPress}
+      />
+      {firstTag && <TagBadge tag={firstTag} style={styles.tag} />}
+      {otherTags.length > 0 && <Badge label={`+${otherTags.length}`} />}
+      <Text variant="caption" color="textMuted" style={styles.time}>
+        {timeInStage}
+      </Text>
+    </View>
+  );
+}
+
+export const LeadCard = memo(function LeadCard({ lead, onOpenStageMenu }) {
+  const navigation = useNavigation();
+  const { contactId, conversationId } = lead;
+  const title = getContactTitle(lead);
+  const source = getSourceLabel(lead.source);
+  const openContact = () => navigation.navigate('Contact', { contactId });
+
+  // The whole card takes a tap, but is no accessibility element: it would hide the three buttons in it.
+  return (
+    <Pressable
+      testID="lead-card"
+      accessible={false}
+      tabIndex={-1}
+      onPress={openContact}
+      style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
+    >
+      <Card style={styles.card}>
+        <View style={styles.line}>
+          <Touchable label={`${title}, ${source}`} onPress={openContact} style={[styles.line, styles.fill]}>
+            <Avatar name={lead.contactName} size={AVATAR_SIZE} />
+            <View style={styles.fill}>
+              <Text variant="headline" numberOfLines={1} align="left">
+                {title}
+              </Text>
+              <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+                {source}
+              </Text>
+            </View>
+          </Touchable>
+          <IconButton
+            label={`Conversation with ${title}`}
+            icon={MessageSquareMore}
+            variant="muted"
+            color="primary"
+            onPress={() => navigation.navigate('Conversation', { conversationId })}
+          />
+        </View>
+        <StageLine lead={lead} onPress={() => onOpenStageMenu(lead)} />
+      </Card>
+    </Pressable>
+  );
+});
+
+export function LeadCardSkeletons() {
+  return (
+    <SkeletonGroup label="Loading leads" style={styles.skeletons}>
+      {SKELETON_NAME_WIDTHS.map((width) => (
+        <Card key={width} style={[styles.frame, styles.card]}>
+          <View style={styles.line}>
+            <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} />
+            <View style={[styles.fill, styles.skeletonLines]}>
+              <Skeleton width={width} />
+              <Skeleton width="30%" height={12} />
+            </View>
+          </View>
+          <Skeleton width={80} height={32} style={styles.skeletonChip} />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginHorizontal: SCREEN_PADDING, marginBottom: 12 },
+  pressed: { opacity: 0.65 },
+  card: { gap: 4, paddingTop: 14, paddingBottom: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fill: { flex: 1 },
+  stageLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  tag: { maxWidth: '40%' },
+  time: { marginLeft: 'auto' },
+  skeletons: { flex: 1, overflow: 'hidden' },
+  skeletonLines: { gap: 8 },
+  skeletonChip: { marginVertical: 6 },
+});
