@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from apps.core.single_line import SingleLineField
 from apps.tags.models import Tag
 
 
@@ -8,3 +9,13 @@ class TagSerializer(serializers.Serializer):
     name = serializers.CharField()
     color = serializers.ChoiceField(Tag.Color.choices)
     createdBy = serializers.UUIDField(source="created_by_id", allow_null=True)
+
+
+class CreateTagSerializer(serializers.Serializer):
+    name = SingleLineField(max_length=30)
+    color = serializers.ChoiceField(Tag.Color.choices, default=Tag.Color.CYAN)
+
+
+class UpdateTagSerializer(serializers.Serializer):
+    name = SingleLineField(max_length=30, required=False)
+    color = serializers.ChoiceField(Tag.Color.choices, required=False)

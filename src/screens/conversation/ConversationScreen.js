@@ -13,6 +13,7 @@ import { ConversationHeader } from './components/ConversationHeader';
 import { ConversationSheets } from './components/ConversationSheets';
 import { Timeline } from './components/Timeline';
 import { TimelinePlaceholder } from './components/TimelinePlaceholder';
+import { TypingIndicator } from './components/TypingIndicator';
 import { useMarkRead } from './hooks/useMarkRead';
 import { useOpenConversation } from './hooks/useOpenConversation';
 import { useSheetState } from './hooks/useSheetState';
@@ -31,6 +32,7 @@ function LoadedConversation({ conversation }) {
       <View style={styles.timeline}>
         <Timeline conversation={conversation} openSheet={openSheet} />
       </View>
+      <TypingIndicator conversationId={conversation.id} />
       <AssistantActivity conversation={conversation} openSheet={openSheet} />
       <ComposerArea conversation={conversation} openSheet={openSheet} />
       <ConversationSheets

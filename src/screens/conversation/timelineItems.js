@@ -11,38 +11,49 @@ function areGrouped(older, newer) {
   );
 }
 
+/** The oldest of the last `count` inbound messages as of `version`. Undefined while it is in an unloaded page. */
+function findFirstUnreadMessage(messages, { count, version }) {
+  return messages.filter(
+    ({ direction, createdSequence }) => direction === 'in' && createdSequence <= version,
+  )[count - 1];
+}
+
+/** Messages and notes as `[{message} or {note}]`, newest first. The messages keep their order. */
+function mergeEntries(messages, notes, hasOlderPage) {
+  const entries = [];
+  const remainingNotes = [...notes];
+  for (const message of messages) {
+    while (remainingNotes[0]?.createdAt > message.createdAt) entries.push({ note: remainingNotes.shift() });
+    entries.push({ message });
+  }
+  return hasOlderPage ? entries : [...entries, ...remainingNotes.map((note) => ({ note }))];
+}
+
 /**
- * Turns `messages` (newest first) into list items (newest first): bubbles that know where their group starts
- * and ends, a separator before each day, and the divider before `unreadMarker.messageId`.
+ * Turns `messages` and `notes` (each newest first) into list items (newest first): bubbles that know where their
+ * group starts and ends, notes, a separator before each day, and a divider before the `unreadRange`.
  */
-export function buildTimelineItems({ messages, unreadMarker }) {
+export function buildTimelineItems({ messages, notes = [], hasOlderPage = false, unreadRange }) {
+  const firstUnreadMessage = unreadRange && findFirstUnreadMessage(messages, unreadRange);
   const items = [];
-  for (const message of [...messages].reverse()) {
-    const previousMessage = items.at(-1)?.message;
-    if (!previousMessage || !isSameDay(previousMessage.createdAt, message.createdAt)) {
-      items.push({ type: 'day', key: `day:${message.id}`, timestamp: message.createdAt });
+  let previousTimestamp = null;
+  for (const { message, note } of mergeEntries(messages, notes, hasOlderPage).reverse()) {
+    const { id, createdAt } = message ?? note;
+    if (!previousTimestamp || !isSameDay(previousTimestamp, createdAt)) {
+      items.push({ type: 'day', key: `day:${id}`, timestamp: createdAt });
     }
-    if (message.id === unreadMarker?.messageId)
-      items.push({ type: 'unread', key: 'unread', count: unreadMarker.count });
+    previousTimestamp = createdAt;
+    if (note) {
+      items.push({ type: 'note', key: id, note });
+      continue;
+    }
+    if (message === firstUnreadMessage)
+      items.push({ type: 'unread', key: 'unread', count: unreadRange.count });
 
     const previousItem = items.at(-1);
     const continuesGroup = previousItem.type === 'message' && areGrouped(previousItem.message, message);
     if (continuesGroup) previousItem.isGroupEnd = false;
-    items.push({
-      type: 'message',
-      key: message.id,
-      message,
-      isGroupStart: !continuesGroup,
-      isGroupEnd: true,
-    });
+    items.push({ type: 'message', key: id, message, isGroupStart: !continuesGroup, isGroupEnd: true });
   }
   return items.reverse();
-}
-
-/** The oldest of the last `unreadCount` inbound messages, or null when nothing is unread. */
-export function findUnreadMarker(messages, unreadCount) {
-  const unreadMessages = messages.filter(({ direction }) => direction === 'in').slice(0, unreadCount);
-  return unreadMessages.length > 0
-    ? { messageId: unreadMessages.at(-1).id, count: unreadMessages.length }
-    : null;
 }

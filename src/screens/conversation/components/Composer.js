@@ -1,44 +1,36 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import CreditCard from 'lucide-react-native/icons/credit-card';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Smile from 'lucide-react-native/icons/smile';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { InlineError } from '../../../components/InlineError';
 import { Input } from '../../../components/Input';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createThemedStyles, DISABLED_OPACITY, MIN_TARGET_SIZE } from '../../../theme';
-import { MAX_TEXT_LENGTH, useComposer } from '../hooks/useComposer';
+import { useComposer } from '../hooks/useComposer';
+import { useCursor } from '../hooks/useCursor';
+import { useEmojiPanel } from '../hooks/useEmojiPanel';
+import { ComposerTools } from './ComposerTools';
+import { EmojiPanel } from './EmojiPanel';
 
 export function Composer({ conversation, openSheet }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const { text, setText, sendText, excessLength, canSend } = useComposer({
+  const inputRef = useRef(null);
+  const { text, setText, sendText, lengthError, canSend } = useComposer({
     conversationId: conversation.id,
     onWindowClosed: () => openSheet('templates'),
   });
-  const toolProps = { size: 'small', disabled: !isOnline };
+  const { insertText, replaceText, inputProps } = useCursor(text, setText);
+  const emojiPanel = useEmojiPanel(inputRef);
 
   return (
     <>
-      <ChipRow contentStyle={styles.tools}>
-        <Chip
-          label="Ask assistant"
-          icon={Sparkles}
-          tone="assistant"
-          onPress={() => openSheet('askAssistant')}
-          {...toolProps}
-        />
-        <Chip label="Payment" icon={CreditCard} onPress={() => openSheet('paymentLink')} {...toolProps} />
-      </ChipRow>
-      {excessLength > 0 && (
-        <InlineError
-          message={`A message holds ${MAX_TEXT_LENGTH.toLocaleString('en')} characters. Remove ${excessLength} to send it.`}
-          style={styles.error}
-        />
-      )}
+      <ComposerTools text={text} onChangeText={replaceText} openSheet={openSheet} />
+      <InlineError message={lengthError} style={styles.error} />
       <View style={styles.line}>
         <IconButton
           label="Attach"
@@ -47,26 +39,35 @@ export function Composer({ conversation, openSheet }) {
           disabled={!isOnline}
           onPress={() => openSheet('attach')}
         />
-        <View style={[styles.frame, !isOnline && styles.disabled]}>
+        <View style={styles.frame}>
           <Input
+            ref={inputRef}
             label="Message"
             placeholder={isOnline ? 'Message' : 'You’re offline'}
             multiline
-            value={text}
-            onChangeText={setText}
             readOnly={!isOnline}
             aria-disabled={!isOnline}
-            style={styles.input}
+            onFocus={emojiPanel.closePanel}
+            style={[styles.input, !isOnline && styles.disabled]}
+            {...inputProps}
+          />
+          <IconButton
+            label={emojiPanel.isOpen ? 'Keyboard' : 'Emoji'}
+            icon={emojiPanel.isOpen ? KeyboardIcon : Smile}
+            color="textMuted"
+            disabled={!isOnline}
+            onPress={emojiPanel.togglePanel}
+            style={styles.emoji}
           />
         </View>
         <IconButton label="Send" icon={ArrowUp} variant="primary" disabled={!canSend} onPress={sendText} />
       </View>
+      {emojiPanel.isOpen && <EmojiPanel onChoose={insertText} />}
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tools: { paddingHorizontal: 12, paddingVertical: 2 },
   error: { paddingHorizontal: 12, paddingBottom: 8 },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingHorizontal: 12 },
   frame: {
@@ -80,5 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   disabled: { opacity: DISABLED_OPACITY },
-  input: { maxHeight: 132, paddingHorizontal: 14, paddingTop: 10, paddingBottom: 10 },
+  input: { maxHeight: 132, paddingLeft: 14, paddingTop: 10, paddingBottom: 10 },
+  emoji: { alignSelf: 'flex-end', marginVertical: -1 },
 }));

@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../../theme';
 import { getContactShortName } from '../../../utils/names';
 import { getWindowEnd } from '../../../utils/replyWindow';
 import { Composer } from './Composer';
+import { KeptDraft } from './KeptDraft';
 
 function ClosedWindowNotice({ conversation, onPress }) {
   const styles = useStyles();
@@ -17,6 +18,7 @@ function ClosedWindowNotice({ conversation, onPress }) {
   const reason = conversation.lastInboundAt ? 'last wrote more than 24 hours ago' : 'hasn’t written yet';
   return (
     <View style={styles.notice}>
+      <KeptDraft conversationId={conversation.id} />
       <Text
         variant="secondary"
         color="textSecondary"

@@ -6,6 +6,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
 import Pause from 'lucide-react-native/icons/pause';
 import Pin from 'lucide-react-native/icons/pin';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import TagIcon from 'lucide-react-native/icons/tag';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 
@@ -48,6 +49,7 @@ export function ConversationMenuSheet({ isOpen, conversation, openSheet, onClose
     },
     { label: 'Assign', icon: UserRoundPlus, onPress: () => openSheet('assign') },
     { label: 'Tags', icon: TagIcon, onPress: () => openSheet('tags') },
+    { label: 'Notes', icon: StickyNote, tone: 'note', disabled: false, onPress: () => openSheet('notes') },
     { label: 'Pause assistant', icon: Pause, tone: 'assistant', onPress: () => openSheet('pauseAssistant') },
     { label: 'Teach assistant', icon: Lightbulb, tone: 'assistant', onPress: () => openSheet('teach') },
     {

@@ -4,15 +4,21 @@ import { PauseAssistantSheet } from '../../assistant/components/PauseAssistantSh
 import { TeachSheet } from '../../assistant/components/TeachSheet';
 import { AttachSheet } from '../../media/components/AttachSheet';
 import { PaymentLinkSheet } from '../../payments/components/PaymentLinkSheet';
+import { QuickRepliesSheet } from '../../replyTools/components/QuickRepliesSheet';
+import { TemplatesSheet } from '../../replyTools/components/TemplatesSheet';
 import { AssignSheet } from '../../triage/components/AssignSheet';
 import { TagsSheet } from '../../triage/components/TagsSheet';
 import { ConversationMenuSheet } from './ConversationMenuSheet';
 import { MessageActionsSheet } from './MessageActionsSheet';
+import { NotesSheet } from './NotesSheet';
 
 // Each takes `{isOpen, conversation, openSheet, onClose}` and the parameters given to `openSheet(name, params)`.
 const SHEETS = {
   menu: ConversationMenuSheet,
   messageActions: MessageActionsSheet,
+  notes: NotesSheet,
+  quickReplies: QuickRepliesSheet,
+  templates: TemplatesSheet,
   attach: AttachSheet,
   paymentLink: PaymentLinkSheet,
   askAssistant: AskAssistantSheet,

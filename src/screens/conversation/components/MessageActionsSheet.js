@@ -1,4 +1,3 @@
-import * as Clipboard from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,19 +6,18 @@ import { useDispatch } from 'react-redux';
 
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
-import { useToast } from '../../../components/ToastProvider';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { unsentMessageRemoved } from '../../../store/drafts/slice';
+import { useCopyText } from '../hooks/useCopyText';
 
 export function MessageActionsSheet({ isOpen, message, openSheet, onClose }) {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const isOnline = useIsOnline();
 
-  async function copyText() {
+  function copyMessage() {
     onClose();
-    await Clipboard.setStringAsync(message.body);
-    showToast({ message: 'Copied' });
+    copyText(message.body);
   }
 
   function discardMessage() {
@@ -47,7 +45,7 @@ export function MessageActionsSheet({ isOpen, message, openSheet, onClose }) {
           onPress={() => openSheet('teach', { message })}
         />
       )}
-      <SheetRow label="Copy text" icon={Copy} disabled={!message.body} onPress={copyText} />
+      <SheetRow label="Copy text" icon={Copy} disabled={!message.body} onPress={copyMessage} />
       {message.isUnsent && message.status === 'failed' && (
         <SheetRow
           label="Discard message"

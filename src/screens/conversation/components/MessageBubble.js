@@ -76,7 +76,9 @@ export const MessageBubble = memo(function MessageBubble({ message, isGroupStart
           </View>
         )}
       </Pressable>
-      {message.status === 'failed' && <MessageFailure message={message} />}
+      {message.status === 'failed' && (
+        <MessageFailure message={message} onWindowClosed={() => openSheet('templates')} />
+      )}
     </Animated.View>
   );
 });

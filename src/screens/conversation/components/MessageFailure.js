@@ -20,10 +20,13 @@ const FAILURE_REASONS = {
   too_large: 'The file is too large',
   body_too_large: 'The file is too large',
   upload_stalled: 'The upload stalled',
+  canceled: 'The upload was cancelled',
+  unsupported_format: "That kind of file can't be sent",
+  template_not_approved: 'The template is no longer approved',
   file_missing: 'The file is no longer on this phone',
 };
 
-export function MessageFailure({ message }) {
+export function MessageFailure({ message, onWindowClosed }) {
   const dispatch = useDispatch();
   const showError = useErrorToast();
   const isOnline = useIsOnline();
@@ -32,9 +35,12 @@ export function MessageFailure({ message }) {
 
   async function retryMessage() {
     setIsRetrying(true);
-    await dispatch(message.isUnsent ? postUnsentMessage(message.id) : retryFailedMessage(message.id)).catch(
-      showError,
-    );
+    try {
+      await dispatch(message.isUnsent ? postUnsentMessage(message.id) : retryFailedMessage(message.id));
+    } catch (error) {
+      showError(error);
+      if (error.code === 'window_closed') onWindowClosed();
+    }
     setIsRetrying(false);
   }
 

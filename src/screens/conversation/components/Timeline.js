@@ -13,6 +13,7 @@ import { useTimelineItems } from '../hooks/useTimelineItems';
 import { useTimelineScroll } from '../hooks/useTimelineScroll';
 import { MessageBubble } from './MessageBubble';
 import { DaySeparator, UnreadDivider } from './TimelineMarkers';
+import { TimelineNote } from './TimelineNote';
 import { TimelinePlaceholder } from './TimelinePlaceholder';
 
 function selectPaging(state, conversationId) {
@@ -49,6 +50,7 @@ export function Timeline({ conversation, openSheet }) {
     ({ item }) => {
       if (item.type === 'day') return <DaySeparator timestamp={item.timestamp} />;
       if (item.type === 'unread') return <UnreadDivider count={item.count} />;
+      if (item.type === 'note') return <TimelineNote note={item.note} openSheet={openSheet} />;
       return (
         <MessageBubble
           message={item.message}
@@ -74,7 +76,8 @@ export function Timeline({ conversation, openSheet }) {
         initialNumToRender={16}
         windowSize={9}
         onScroll={handleScroll}
-        scrollEventThrottle={50}
+        // Android drops events under a longer throttle, the last one of a scroll included.
+        scrollEventThrottle={16}
         onEndReached={paging.hasFailed ? undefined : loadOlderPage}
         onEndReachedThreshold={1}
         keyboardDismissMode="interactive"

@@ -4,17 +4,21 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectDraftText } from '../../../store/drafts/selectors';
 import { sendMessage, setDraftText } from '../../../store/drafts/thunks';
 import { playActionHaptic } from '../../../utils/haptics';
-
-export const MAX_TEXT_LENGTH = 4096;
+import { getLengthError, MAX_TEXT_LENGTH } from '../../replyTools/validation';
+import { useTypingReport } from './useTypingReport';
 
 export function useComposer({ conversationId, onWindowClosed }) {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
+  const reportTyping = useTypingReport(conversationId);
   const text = useSelector((state) => selectDraftText(state, conversationId));
   const body = text.trim();
-  // Code points, as the server counts them.
-  const excessLength = Math.max([...body].length - MAX_TEXT_LENGTH, 0);
-  const setText = (newText) => dispatch(setDraftText(conversationId, newText));
+  const lengthError = getLengthError(body, MAX_TEXT_LENGTH);
+
+  function setText(newText) {
+    dispatch(setDraftText(conversationId, newText));
+    if (newText !== '') reportTyping();
+  }
 
   async function sendText() {
     playActionHaptic();
@@ -23,5 +27,5 @@ export function useComposer({ conversationId, onWindowClosed }) {
     if ((await result)?.code === 'window_closed') onWindowClosed();
   }
 
-  return { text, setText, sendText, excessLength, canSend: isOnline && body !== '' && excessLength === 0 };
+  return { text, setText, sendText, lengthError, canSend: isOnline && body !== '' && !lengthError };
 }

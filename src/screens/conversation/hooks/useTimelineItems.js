@@ -2,21 +2,31 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectTimeline, selectVisibleMessages } from '../../../store/messages/selectors';
-import { buildTimelineItems, findUnreadMarker } from '../timelineItems';
+import { buildTimelineItems } from '../timelineItems';
+import { useNotes } from './useNotes';
 
-/** The divider stays where the unread messages began when the screen opened, also once they are read. */
-function useUnreadMarker(conversation, messages) {
+/** What was unread when the screen opened, so that the divider stays in place once it is read. */
+function useUnreadRange(conversation) {
   const isCurrent = useSelector((state) => {
     const timeline = selectTimeline(state, conversation.id);
     return Boolean(timeline?.isLoaded && !timeline.isStale);
   });
-  const [marker, setMarker] = useState(undefined);
-  if (isCurrent && marker === undefined) setMarker(findUnreadMarker(messages, conversation.unreadCount));
-  return marker;
+  const [range, setRange] = useState(null);
+  if (isCurrent && !range) setRange({ count: conversation.unreadCount, version: conversation.version });
+  return range;
 }
 
 export function useTimelineItems(conversation) {
-  const messages = useSelector((state) => selectVisibleMessages(state, conversation.id));
-  const unreadMarker = useUnreadMarker(conversation, messages);
-  return useMemo(() => buildTimelineItems({ messages, unreadMarker }), [messages, unreadMarker]);
+  const { id } = conversation;
+  const messages = useSelector((state) => selectVisibleMessages(state, id));
+  const isLoaded = useSelector((state) => Boolean(selectTimeline(state, id)?.isLoaded));
+  const hasOlderPage = useSelector((state) => Boolean(selectTimeline(state, id)?.nextCursor));
+  const unreadRange = useUnreadRange(conversation);
+  const { notes } = useNotes(id);
+
+  return useMemo(() => {
+    // Notes alone would replace the skeleton before the messages arrive.
+    if (!isLoaded && messages.length === 0) return [];
+    return buildTimelineItems({ messages, notes, hasOlderPage, unreadRange });
+  }, [isLoaded, messages, notes, hasOlderPage, unreadRange]);
 }

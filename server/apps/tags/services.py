@@ -1,0 +1,56 @@
+from uuid import UUID
+
+from django.db.models import F, Func, UUIDField, Value
+
+from apps.accounts.models import Member
+from apps.accounts.ownership import require_creator_or_admin
+from apps.conversations.queries import query_conversations
+from apps.conversations.services.versioning import change_conversations, save_conversation
+from apps.core.uniqueness import save_unique
+from apps.realtime.events import StudioEvents, lock_studio
+from apps.tags.models import Tag
+
+# Past this many conversations, one UPDATE and a resynchronization cost less than an event for each.
+MAX_EVENT_COUNT = 50
+
+
+def create_tag(*, member: Member, name: str, color: str) -> Tag:
+    with lock_studio(member.studio_id) as events:
+        tag = Tag(studio_id=member.studio_id, name=name, color=color, created_by=member)
+        save_unique(tag, field_name="name")
+        events.add_resource_change("tags", tag.id)
+    return tag
+
+
+def update_tag(*, member: Member, tag_id: UUID, name: str | None = None, color: str | None = None) -> Tag:
+    with lock_studio(member.studio_id) as events:
+        tag = get_editable_tag(member, tag_id)
+        tag.name = name or tag.name
+        tag.color = color or tag.color
+        save_unique(tag, field_name="name")
+        events.add_resource_change("tags", tag_id)
+    return tag
+
+
+def delete_tag(*, member: Member, tag_id: UUID) -> None:
+    with lock_studio(member.studio_id) as events:
+        get_editable_tag(member, tag_id).delete()
+        remove_tag_from_conversations(events, tag_id)
+        events.add_resource_change("tags", tag_id)
+
+
+def get_editable_tag(member: Member, tag_id: UUID) -> Tag:
+    tag = Tag.get_in_studio(member.studio_id, tag_id)
+    require_creator_or_admin(member, tag.created_by_id)
+    return tag
+
+
+def remove_tag_from_conversations(events: StudioEvents, tag_id: UUID) -> None:
+    conversations = query_conversations(events.studio_id).filter(tag_ids__contains=[tag_id])
+    if conversations.count() > MAX_EVENT_COUNT:
+        remaining_ids = Func(F("tag_ids"), Value(tag_id, UUIDField()), function="array_remove")
+        change_conversations(events, conversations, tag_ids=remaining_ids)
+        return
+    for conversation in conversations:
+        conversation.tag_ids.remove(tag_id)
+        save_conversation(events, conversation)

@@ -1,0 +1,36 @@
+import SquareSlash from 'lucide-react-native/icons/square-slash';
+
+import { useListQuickRepliesQuery } from '../../api/replyToolsApi';
+import { RowCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { ManagedListScreen } from './components/ManagedListScreen';
+import { QuickReplyForm } from './components/QuickReplyForm';
+
+export function QuickRepliesScreen() {
+  const query = useListQuickRepliesQuery();
+  return (
+    <ManagedListScreen
+      title="Quick replies"
+      noun="quick reply"
+      description="Saved answers for the whole team. Type / in a conversation to insert one."
+      icon={SquareSlash}
+      query={query}
+      form={QuickReplyForm}
+    >
+      {(quickReplies, editItem) => (
+        <RowCard>
+          {quickReplies.map((quickReply) => (
+            <ListRow
+              key={quickReply.id}
+              label={`/${quickReply.shortcut}`}
+              labelColor="primary"
+              description={quickReply.body}
+              hasChevron
+              onPress={() => editItem(quickReply)}
+            />
+          ))}
+        </RowCard>
+      )}
+    </ManagedListScreen>
+  );
+}

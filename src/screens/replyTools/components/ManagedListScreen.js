@@ -1,0 +1,60 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { IconButton } from '../../../components/IconButton';
+import { Screen, ScreenScrollView, StackHeader } from '../../../components/Screen';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { QueryContent } from './QueryContent';
+
+/**
+ * An admin's list, with a sheet to create or edit an item. `noun` names one item, and `description` says what
+ * they are for. `children(items, editItem)` renders the list; `form` takes `{item?, onSaved, onDeleted}`.
+ */
+export function ManagedListScreen({ title, noun, description, icon, query, items, form: Form, children }) {
+  const isOnline = useIsOnline();
+  const [editor, setEditor] = useState({ isOpen: false, item: undefined });
+  const editItem = (item) => setEditor({ isOpen: true, item });
+  const closeEditor = () => setEditor((current) => ({ ...current, isOpen: false }));
+  const subject = title.toLowerCase();
+  const createLabel = `New ${noun}`;
+
+  const createButton = (
+    <IconButton
+      label={createLabel}
+      icon={Plus}
+      variant="primary"
+      disabled={!isOnline}
+      onPress={() => editItem()}
+    />
+  );
+  const emptyState = {
+    icon,
+    title: `No ${subject} yet`,
+    message: description,
+    actionLabel: `Create a ${noun}`,
+    isActionDisabled: !isOnline,
+    onAction: () => editItem(),
+  };
+
+  return (
+    <Screen header={<StackHeader title={title} action={createButton} />}>
+      <ScreenScrollView>
+        <QueryContent query={query} items={items} subject={subject} emptyState={emptyState}>
+          {(loadedItems) => (
+            <>
+              <Text variant="secondary" color="textSecondary">
+                {description}
+              </Text>
+              {children(loadedItems, editItem)}
+            </>
+          )}
+        </QueryContent>
+      </ScreenScrollView>
+      <Sheet isOpen={editor.isOpen} title={editor.item ? `Edit ${noun}` : createLabel} onClose={closeEditor}>
+        <Form key={editor.item?.id} item={editor.item} onSaved={closeEditor} onDeleted={closeEditor} />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { SkeletonRows } from '../../../components/Skeleton';
+
+/**
+ * The loading, failed and empty states of a list query. `items` is undefined until it has loaded;
+ * `children(items)` renders it once it has any. `subject` names them, as in "quick replies".
+ */
+export function QueryContent({ query, items = query.data, subject, emptyState, children }) {
+  if (items) return items.length > 0 ? children(items) : <EmptyState {...emptyState} />;
+  if (query.isError && !query.isFetching) {
+    return <ErrorState title={`Couldn't load ${subject}`} error={query.error} onRetry={query.refetch} />;
+  }
+  return <SkeletonRows label={`Loading ${subject}`} rowCount={4} avatarSize={0} />;
+}

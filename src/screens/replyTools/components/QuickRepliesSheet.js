@@ -1,0 +1,76 @@
+import SquareSlash from 'lucide-react-native/icons/square-slash';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useListQuickRepliesQuery } from '../../../api/replyToolsApi';
+import { SearchField } from '../../../components/SearchField';
+import { Sheet } from '../../../components/Sheet';
+import { SheetRow } from '../../../components/SheetRow';
+import { Text } from '../../../components/Text';
+import { filterQuickReplies } from '../quickReplySearch';
+import { EditablePicker, EditableRow } from './EditablePicker';
+import { QueryContent } from './QueryContent';
+import { QuickReplyForm } from './QuickReplyForm';
+
+const EMPTY_STATE = {
+  icon: SquareSlash,
+  title: 'No quick replies yet',
+  message: 'Save an answer that you often give, then insert it by typing /.',
+};
+
+function QuickReplyList({ quickReplies, onChoose, onEdit }) {
+  const [search, setSearch] = useState('');
+  const matches = filterQuickReplies(quickReplies, search);
+  return (
+    <>
+      <SearchField
+        label="Search quick replies"
+        value={search}
+        onChangeText={setSearch}
+        style={styles.search}
+      />
+      {matches.map((quickReply) => (
+        <EditableRow
+          key={quickReply.id}
+          row={SheetRow}
+          item={quickReply}
+          label={`/${quickReply.shortcut}`}
+          labelColor="primary"
+          description={quickReply.body}
+          onPress={() => onChoose(quickReply)}
+          onEdit={onEdit}
+        />
+      ))}
+      {matches.length === 0 && (
+        <Text color="textSecondary" align="center" style={styles.noMatch}>
+          No quick reply matches.
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function QuickRepliesSheet({ isOpen, onInsert, onClose }) {
+  const query = useListQuickRepliesQuery();
+
+  function chooseQuickReply(quickReply) {
+    onInsert(quickReply);
+    onClose();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} title="Quick replies" onClose={onClose}>
+      <EditablePicker noun="quick reply" form={QuickReplyForm}>
+        {(editItem) => (
+          <QueryContent query={query} subject="quick replies" emptyState={EMPTY_STATE}>
+            {(quickReplies) => (
+              <QuickReplyList quickReplies={quickReplies} onChoose={chooseQuickReply} onEdit={editItem} />
+            )}
+          </QueryContent>
+        )}
+      </EditablePicker>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginBottom: 8 }, noMatch: { paddingVertical: 24 } });

@@ -1,0 +1,66 @@
+import { useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import { Button } from '../../../components/Button';
+import { DISCARD_CONFIRMATION, useConfirm } from '../../../components/ConfirmProvider';
+import { InlineError } from '../../../components/InlineError';
+import { useSheetDiscardGuard } from '../../../components/SheetContext';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+
+/**
+ * The fields of a react-hook-form `form` in a sheet, with its buttons. When `onSubmit(values)` rejects with an
+ * ApiError, the input stays. `duplicateError` is the `{name, message}` of the field that must be unique.
+ */
+export function SheetForm({ form, submitLabel, duplicateError, onSubmit, onBack, onDelete, children }) {
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  useSheetDiscardGuard(isDirty);
+
+  async function submitValues(values) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      if (error.code === 'duplicate') form.setError(duplicateError.name, { message: duplicateError.message });
+      else form.setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  async function goBack() {
+    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onBack();
+  }
+
+  return (
+    <View style={styles.form}>
+      {children}
+      <InlineError message={errors.root?.message} />
+      <View style={styles.actions}>
+        {onBack && <Button label="Back" variant="secondary" onPress={goBack} style={styles.action} />}
+        {onDelete && (
+          <Button
+            label="Delete"
+            variant="danger"
+            disabled={!isOnline}
+            onPress={onDelete}
+            style={styles.action}
+          />
+        )}
+        <Button
+          label={submitLabel}
+          isLoading={isSubmitting}
+          disabled={!isOnline}
+          onPress={form.handleSubmit(submitValues)}
+          style={styles.submit}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 16 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
+  submit: { flexGrow: 4 },
+});

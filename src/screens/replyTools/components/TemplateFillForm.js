@@ -1,0 +1,74 @@
+import { useRef } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+
+import { Button } from '../../../components/Button';
+import { InlineError } from '../../../components/InlineError';
+import { MessagePreview } from '../../../components/MessagePreview';
+import { FormField } from '../../../components/TextField';
+import { sendMessage } from '../../../store/drafts/thunks';
+import { playActionHaptic } from '../../../utils/haptics';
+import { getFirstName } from '../../../utils/names';
+import { fillTemplate, getVariableContext, MAX_TEMPLATE_LENGTH, normalizeVariable } from '../templateText';
+import { getLengthError } from '../validation';
+import { SheetForm } from './SheetForm';
+import { TemplateText } from './TemplateText';
+
+const VARIABLE_RULES = { validate: (value) => normalizeVariable(value) !== '' || 'Fill this in.' };
+
+export function TemplateFillForm({ template, conversation, onSent, onBack }) {
+  const dispatch = useDispatch();
+  const { bodyText, variableCount } = template;
+  const form = useForm({ defaultValues: { variables: Array(variableCount).fill('') } });
+  const values = useWatch({ control: form.control, name: 'variables' });
+  const body = fillTemplate(bodyText, values);
+  const lengthError = getLengthError(body, MAX_TEMPLATE_LENGTH);
+  const isSentRef = useRef(false);
+  const firstName = getFirstName(conversation.contactName);
+
+  // The bubble shows the outcome, with Retry after a failure.
+  function sendTemplate() {
+    // The button can be tapped again while the sheet slides away.
+    if (lengthError || isSentRef.current) return;
+    isSentRef.current = true;
+    playActionHaptic();
+    const variables = values.map(normalizeVariable);
+    dispatch(sendMessage(conversation.id, { kind: 'template', templateId: template.id, variables, body }));
+    onSent();
+  }
+
+  const nameButton = firstName !== '' && (
+    <Button
+      label="Use first name"
+      variant="text"
+      size="small"
+      onPress={() => form.setValue('variables.0', firstName, { shouldDirty: true, shouldValidate: true })}
+      style={{ marginVertical: -12 }}
+    />
+  );
+
+  return (
+    <SheetForm form={form} submitLabel="Send template" onSubmit={sendTemplate} onBack={onBack}>
+      {values.map((value, index) => (
+        <FormField
+          key={index}
+          control={form.control}
+          name={`variables.${index}`}
+          label={`Variable ${index + 1}`}
+          placeholder={getVariableContext(bodyText, index + 1)}
+          rules={VARIABLE_RULES}
+          accessory={index === 0 && nameButton}
+          {...(index + 1 < variableCount && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: () => form.setFocus(`variables.${index + 1}`),
+          })}
+        />
+      ))}
+      <MessagePreview conversation={conversation}>
+        <TemplateText testID="template-preview" bodyText={bodyText} values={values} />
+      </MessagePreview>
+      <InlineError message={lengthError} />
+    </SheetForm>
+  );
+}
