@@ -16,6 +16,8 @@ defineScreenshots('payment links', async ({ page, themeName, capture }) => {
   const sheet = await openPaymentSheet(page);
   await getButton(sheet, 'Send link for €25.00').waitFor();
   await capture('payment-link-class');
+  await sheet.getByRole('radio', { name: 'Custom amount' }).click();
+  await capture('payment-link-custom');
   await fillCustomAmount(sheet, '1,250', '');
   await getButton(sheet, 'Send link').click();
   await capture('payment-link-invalid');
