@@ -15,7 +15,7 @@ APPROVED_ANSWERS = {
     "Do you have showers?": "Yes, there are two showers, with towels and shampoo.",
     "What should I wear?": "Comfortable, fitted clothes such as leggings and a T-shirt.",
     "How long is a class?": "Every class lasts 50 minutes.",
-    "How do I cancel a class?": "Cancel your booking up to 12 hours before it starts and you keep the credit.",
+    "How do I cancel a class?": "Cancel your booking up to 12 hours before it starts to keep the credit.",
     "How do I cancel my membership?": "E-mail us with 30 days' notice. There is no cancellation fee.",
     "Can I freeze my membership?": "Yes, for up to two months a year. Tell us the dates and we'll set it up.",
 }

@@ -1,1 +1,3 @@
-export const assistantRoutes = {};
+import { LearningsScreen } from './LearningsScreen';
+
+export const assistantRoutes = { Learnings: LearningsScreen };

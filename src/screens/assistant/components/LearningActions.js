@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useReviewLearning } from '../hooks/useReviewLearning';
+
+export function LearningActions({ learning, onEdit }) {
+  const isOnline = useIsOnline();
+  const { setStatus } = useReviewLearning();
+  const [savingStatus, setSavingStatus] = useState(null);
+  const buttonProps = { size: 'small', disabled: !isOnline || savingStatus !== null, style: styles.button };
+
+  function getStatusProps(status) {
+    async function saveStatus() {
+      setSavingStatus(status);
+      await setStatus(learning, status);
+      setSavingStatus(null);
+    }
+    return { ...buttonProps, isLoading: savingStatus === status, onPress: saveStatus };
+  }
+
+  return (
+    <View style={styles.actions}>
+      {learning.status !== 'rejected' && (
+        <Button
+          label={learning.status === 'approved' ? 'Withdraw' : 'Reject'}
+          variant="danger"
+          {...getStatusProps('rejected')}
+        />
+      )}
+      <Button label="Edit" variant="secondary" onPress={() => onEdit(learning)} {...buttonProps} />
+      {learning.status !== 'approved' && <Button label="Approve" {...getStatusProps('approved')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 2 },
+  button: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 8 },
+});
