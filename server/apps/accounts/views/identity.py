@@ -46,10 +46,14 @@ def load_provider(request: HttpRequest, provider_id: str) -> ConfiguredProvider:
     return load_backend(load_strategy(request), provider_id, callback_url)
 
 
+def redirect_browser(url: str) -> HttpResponse:
+    """HttpResponseRedirect refuses the app's scheme, and Django's opener policy detaches a sign-in popup."""
+    return HttpResponse(status=302, headers={"Location": url, "Cross-Origin-Opener-Policy": "unsafe-none"})
+
+
 def redirect_to_app(app_request: dict[str, str], **parameters: str) -> HttpResponse:
-    # HttpResponseRedirect refuses the app's scheme. redirect_uri was checked against the allow-list.
     query = urlencode({**parameters, "state": app_request["state"]})
-    return HttpResponse(status=302, headers={"Location": f"{app_request['redirect_uri']}?{query}"})
+    return redirect_browser(f"{app_request['redirect_uri']}?{query}")
 
 
 def report_provider_error(app_request: dict[str, str], error: SocialAuthBaseException) -> HttpResponse:
@@ -69,12 +73,12 @@ def start_authorization(request: HttpRequest, provider_id: str) -> HttpResponse:
     if not SignInThrottle().allow_request(Request(request), None):
         return redirect_to_app(app_request, error="throttled")
     try:
-        response = provider.start()
+        provider_url = provider.auth_url()
     except SocialAuthBaseException as error:
         return report_provider_error(app_request, error)
-    [provider_state] = parse_qs(urlsplit(response.url).query)["state"]
+    [provider_state] = parse_qs(urlsplit(provider_url).query)["state"]
     request.session[f"app_request:{provider_state}"] = app_request
-    return response
+    return redirect_browser(provider_url)
 
 
 @require_GET
