@@ -24,3 +24,28 @@
 #composer [name='body'] {
   flex: 1;
 }
+#messages :is(img, video, audio) {
+  display: block;
+  max-width: 100%;
+  border-radius: 10px;
+}
+#messages :is(img, video) {
+  height: 180px;
+  object-fit: cover;
+}
+#extras {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 12px;
+}
+#extras label {
+  width: 100%;
+}
+#extras input {
+  padding: 8px;
+}
+#extras button {
+  background: var(--primary-container);
+  color: var(--primary);
+}

@@ -1,6 +1,14 @@
+import { getFileKind, renderAttachment, uploadFile } from './attachments.js';
+
+const REMINDER = 'Reminder: Vinyasa Flow is tomorrow at 10:00. Reply here to cancel.';
+const LOCATION = '12 Harbour Road';
+
 const customerForm = document.querySelector('#customer');
 const composerForm = document.querySelector('#composer');
 const messageList = document.querySelector('#messages');
+const attachmentInput = document.querySelector('#attachment');
+// Keyed by externalId. An item is created once, so that a status change does not restart its player.
+const renderedItems = new Map();
 let renderedJson = '';
 
 function getCustomer() {
@@ -21,14 +29,34 @@ function renderLink(url) {
   return Object.assign(document.createElement('a'), { href: url, target: '_blank', textContent: url });
 }
 
-function renderMessage({ sender, body = '', sentAt, status = '' }) {
+function createItem(message) {
+  const { sender, body = '' } = message;
   const text = Object.assign(document.createElement('div'), { className: 'text' });
   text.append(...body.split(/(https?:\/\/\S+)/).map((part, index) => (index % 2 ? renderLink(part) : part)));
-  const details = document.createElement('small');
-  details.textContent = `${new Date(sentAt).toLocaleTimeString()} ${status}`;
   const item = Object.assign(document.createElement('li'), { className: sender });
-  item.append(text, details);
+  item.append(renderAttachment(message), text, document.createElement('small'));
   return item;
+}
+
+function renderMessage(message) {
+  const { externalId, sentAt, status = '' } = message;
+  if (!renderedItems.has(externalId)) renderedItems.set(externalId, createItem(message));
+  const item = renderedItems.get(externalId);
+  item.lastChild.textContent = `${new Date(sentAt).toLocaleTimeString()} ${status}`;
+  return item;
+}
+
+/** Whatever is typed in the composer becomes the caption. */
+async function sendAttachment() {
+  const [file] = attachmentInput.files;
+  const message = { kind: getFileKind(file), body: composerForm.elements.body.value };
+  attachmentInput.value = '';
+  composerForm.reset();
+  await postControl('inbound', { ...message, media: await uploadFile(file) });
+}
+
+function addClickListener(selector, path, body) {
+  document.querySelector(selector).addEventListener('click', () => postControl(path, body));
 }
 
 async function refreshChat() {
@@ -58,6 +86,10 @@ composerForm.addEventListener('submit', async (event) => {
   if (await postControl('inbound', { body: composerForm.elements.body.value })) composerForm.reset();
 });
 customerForm.elements.failureMode.addEventListener('change', () => postControl('failure-mode'));
+attachmentInput.addEventListener('change', sendAttachment);
+addClickListener('#sticker', 'inbound', { kind: 'sticker' });
+addClickListener('#location', 'inbound', { kind: 'location', body: LOCATION });
+addClickListener('#reminder', 'automated', { body: REMINDER });
 
 await initializeCustomerForm();
 setInterval(refreshChat, 700);

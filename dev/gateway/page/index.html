@@ -36,6 +36,12 @@
     <input name="body" aria-label="Message" placeholder="Message" autocomplete="off" required />
     <button>Send</button>
   </form>
+  <div id="extras">
+    <label>Send a photo, video, voice note or document <input id="attachment" type="file" /></label>
+    <button id="sticker">Send a sticker</button>
+    <button id="location">Send a location</button>
+    <button id="reminder">Get an automated reminder</button>
+  </div>
   <p role="alert"></p>
   <script type="module" src="chat.js"></script>
 </html>

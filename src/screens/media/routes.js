@@ -1,1 +1,3 @@
-export const mediaRoutes = {};
+import { MediaViewerScreen } from './MediaViewerScreen';
+
+export const mediaRoutes = { MediaViewer: MediaViewerScreen };

@@ -2,6 +2,7 @@ import { selectClockOffsetMs } from '../directory/selectors';
 import { messagesReceived } from '../messages/slice';
 import { selectMemberId } from '../session/selectors';
 import { bindDispatchToEpoch } from '../sync/epoch';
+import { uploadAttachment } from '../uploads/thunks';
 import { selectDraftText, selectUnsentMessagesById } from './selectors';
 import { draftChanged, unsentMessageAdded, unsentMessageChanged, unsentMessageRemoved } from './slice';
 
@@ -18,6 +19,22 @@ export function appendDraftText(conversationId, text) {
   };
 }
 
+function buildUnsentMessage(state, id, conversationId, content) {
+  return {
+    id,
+    conversationId,
+    direction: 'out',
+    senderType: 'member',
+    senderMemberId: selectMemberId(state),
+    kind: content.kind,
+    body: content.body,
+    createdAt: new Date(Date.now() + selectClockOffsetMs(state)).toISOString(),
+    status: 'queued',
+    isUnsent: true,
+    content,
+  };
+}
+
 /**
  * Shows the message at once and posts it. Resolves to null on success, or to the ApiError.
  *
@@ -26,21 +43,20 @@ export function appendDraftText(conversationId, text) {
  */
 export function sendMessage(conversationId, content) {
   return (dispatch, getState, { services }) => {
-    const message = {
-      id: services.createId(),
-      conversationId,
-      direction: 'out',
-      senderType: 'member',
-      senderMemberId: selectMemberId(getState()),
-      kind: content.kind,
-      body: content.body,
-      createdAt: new Date(Date.now() + selectClockOffsetMs(getState())).toISOString(),
-      status: 'queued',
-      isUnsent: true,
-      content,
-    };
-    dispatch(unsentMessageAdded(message));
-    return dispatch(postUnsentMessage(message.id));
+    const id = services.createId();
+    dispatch(unsentMessageAdded(buildUnsentMessage(getState(), id, conversationId, content)));
+    return dispatch(postUnsentMessage(id));
+  };
+}
+
+/** Resolves once the file at `uri` is stored and the message is shown. The upload continues from there. */
+export function sendAttachment(conversationId, { uri, ...attachment }, caption) {
+  return async (dispatch, getState, { services }) => {
+    const id = services.createId();
+    const message = buildUnsentMessage(getState(), id, conversationId, { kind: attachment.kind, body: caption });
+    await services.media.storeAttachment(id, uri);
+    dispatch(unsentMessageAdded({ ...message, attachment }));
+    dispatch(postUnsentMessage(id));
   };
 }
 
@@ -48,14 +64,14 @@ export function sendMessage(conversationId, content) {
 export function postUnsentMessage(id) {
   return async (dispatch, getState, { request, runInOrder }) => {
     const dispatchInEpoch = bindDispatchToEpoch(dispatch, getState);
-    const { conversationId, content } = selectUnsentMessagesById(getState())[id];
-    const config = {
-      method: 'POST',
-      url: `/conversations/${conversationId}/messages`,
-      data: { ...content, id },
-    };
+    const message = selectUnsentMessagesById(getState())[id];
+    const { conversationId, content, attachment } = message;
     dispatch(unsentMessageChanged({ id, status: 'queued', errorCode: null }));
     try {
+      // An upload runs outside the conversation's order, so that it holds back no later message.
+      const mediaFields = attachment && { mediaId: await dispatch(ensureUploaded(message)) };
+      const data = { ...content, ...mediaFields, id };
+      const config = { method: 'POST', url: `/conversations/${conversationId}/messages`, data };
       dispatchInEpoch(messagesReceived([await runInOrder(conversationId, () => request(config))]));
       // After a reset the response is discarded, but the message is sent all the same.
       dispatch(unsentMessageRemoved(id));
@@ -67,14 +83,26 @@ export function postUnsentMessage(id) {
   };
 }
 
+/** Resolves to the id of the message's file on the server. A retry reuses a completed upload. */
+function ensureUploaded(message) {
+  return async (dispatch) => {
+    if (message.uploadedMediaId) return message.uploadedMediaId;
+    const media = await dispatch(uploadAttachment(message));
+    dispatch(unsentMessageChanged({ id: message.id, uploadedMediaId: media.id }));
+    return media.id;
+  };
+}
+
 function handleSendFailure(id, error) {
   return (dispatch, getState) => {
     const message = selectUnsentMessagesById(getState())[id];
     if (message?.kind === 'text' && error.code === 'window_closed') {
       dispatch(unsentMessageRemoved(id));
       dispatch(appendDraftText(message.conversationId, message.body));
-    } else {
-      dispatch(unsentMessageChanged({ id, status: 'failed', errorCode: error.code }));
+      return;
     }
+    // The server deletes an upload that stays unsent for a day, so after a 404 Retry uploads again.
+    const uploadChanges = error.status === 404 && { uploadedMediaId: null };
+    dispatch(unsentMessageChanged({ id, status: 'failed', errorCode: error.code, ...uploadChanges }));
   };
 }

@@ -1,0 +1,25 @@
+import { formatFileSize, KIND_NOUNS } from './fileLabels';
+
+export const MAX_CAPTION_LENGTH = 1024;
+export const MAX_SIZE_BYTES = { image: 5_000_000, video: 16_000_000, document: 100_000_000 };
+
+async function convertToJpeg(mediaService, { uri, fileName }) {
+  const stem = fileName?.replace(/\.[^.]*$/, '') || 'Photo';
+  const photo = await mediaService.convertPhoto(uri);
+  return { kind: 'image', mimeType: 'image/jpeg', fileName: `${stem}.jpg`, ...photo };
+}
+
+/** Turns a picked file into `{kind, uri, mimeType, fileName, sizeBytes, width?, height?}`. */
+export async function prepareAttachment(mediaService, pickedFile) {
+  const file = pickedFile.kind === 'image' ? await convertToJpeg(mediaService, pickedFile) : pickedFile;
+  // The server names a file that has no name.
+  return { ...file, fileName: file.fileName ?? '', sizeBytes: await mediaService.getFileSize(file.uri) };
+}
+
+/** Returns why the attachment can't be sent, in the user's words, or null. */
+export function findSizeProblem({ kind, sizeBytes }) {
+  const noun = KIND_NOUNS[kind];
+  if (sizeBytes === 0) return `This ${noun} is empty.`;
+  if (sizeBytes <= MAX_SIZE_BYTES[kind]) return null;
+  return `This ${noun} is ${formatFileSize(sizeBytes)}. The limit for a ${noun} is ${formatFileSize(MAX_SIZE_BYTES[kind])}.`;
+}
