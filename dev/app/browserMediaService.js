@@ -49,7 +49,10 @@ export function createBrowserMediaService(deviceMedia) {
     ...deviceMedia,
     // Expo's web picker ignores the site's camera permission.
     async pickFile(source) {
-      if (source.endsWith('Camera') && (await navigator.permissions.query({ name: 'camera' })).state === 'denied')
+      if (
+        source.endsWith('Camera') &&
+        (await navigator.permissions.query({ name: 'camera' })).state === 'denied'
+      )
         throw Object.assign(new Error('The camera permission is denied.'), { code: 'camera_denied' });
       return deviceMedia.pickFile(source);
     },

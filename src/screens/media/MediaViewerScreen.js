@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { useServerTime } from '../../hooks/useServerTime';
 import { createThemedStyles, MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, SCREEN_PADDING } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
 import { VideoPlayback } from './components/VideoPlayback';
@@ -30,6 +31,7 @@ export function MediaViewerScreen({ navigation, route }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { media, caption, createdAt } = route.params;
+  const title = useServerTime((now) => `${formatDay(createdAt, now)}, ${formatTime(createdAt)}`);
   const { shareMedia, isSharing } = useShareMedia(media);
 
   return (
@@ -46,7 +48,7 @@ export function MediaViewerScreen({ navigation, route }) {
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.title}
         >
-          {`${formatDay(createdAt)}, ${formatTime(createdAt)}`}
+          {title}
         </Text>
         {isSharing ? (
           <Spinner label="Downloading" color="onMedia" style={styles.spinner} />

@@ -15,7 +15,7 @@ export function describeFile({ fileName, sizeBytes }) {
   return `${getExtension(fileName) || 'File'} · ${formatFileSize(sizeBytes)}`;
 }
 
-export function formatDuration(seconds) {
+export function formatPlaybackTime(seconds) {
   const wholeSeconds = Number.isFinite(seconds) ? Math.round(seconds) : 0;
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }

@@ -11,12 +11,14 @@ export function setDraftText(conversationId, text) {
     dispatch(draftChanged({ conversationId, text, memberId: selectMemberId(getState()) }));
 }
 
+function joinWithDraft(state, conversationId, text) {
+  return [selectDraftText(state, conversationId).trimEnd(), text].filter(Boolean).join('\n');
+}
+
 /** Adds `text` to the draft, on a new line if the draft is not empty. */
 export function appendDraftText(conversationId, text) {
-  return (dispatch, getState) => {
-    const lines = [selectDraftText(getState(), conversationId).trimEnd(), text];
-    dispatch(setDraftText(conversationId, lines.filter(Boolean).join('\n')));
-  };
+  return (dispatch, getState) =>
+    dispatch(setDraftText(conversationId, joinWithDraft(getState(), conversationId, text)));
 }
 
 function buildUnsentMessage(state, id, conversationId, content) {
@@ -53,7 +55,10 @@ export function sendMessage(conversationId, content) {
 export function sendAttachment(conversationId, { uri, ...attachment }, caption) {
   return async (dispatch, getState, { services }) => {
     const id = services.createId();
-    const message = buildUnsentMessage(getState(), id, conversationId, { kind: attachment.kind, body: caption });
+    const message = buildUnsentMessage(getState(), id, conversationId, {
+      kind: attachment.kind,
+      body: caption,
+    });
     await services.media.storeAttachment(id, uri);
     dispatch(unsentMessageAdded({ ...message, attachment }));
     dispatch(postUnsentMessage(id));
@@ -97,8 +102,10 @@ function handleSendFailure(id, error) {
   return (dispatch, getState) => {
     const message = selectUnsentMessagesById(getState())[id];
     if (message?.kind === 'text' && error.code === 'window_closed') {
+      const { conversationId, senderMemberId, body } = message;
+      const text = joinWithDraft(getState(), conversationId, body);
       dispatch(unsentMessageRemoved(id));
-      dispatch(appendDraftText(message.conversationId, message.body));
+      dispatch(draftChanged({ conversationId, text, memberId: senderMemberId }));
       return;
     }
     // The server deletes an upload that stays unsent for a day, so after a 404 Retry uploads again.

@@ -41,7 +41,13 @@ function FilePreview({ attachment }) {
       {kind === 'video' ? (
         <VideoPreview uri={uri} style={size} />
       ) : (
-        <Image accessibilityLabel="Photo to send" source={uri} contentFit="contain" cachePolicy="none" style={size} />
+        <Image
+          accessibilityLabel="Photo to send"
+          source={uri}
+          contentFit="contain"
+          cachePolicy="none"
+          style={size}
+        />
       )}
     </View>
   );
@@ -62,7 +68,9 @@ export function AttachmentPreview({ conversationId, attachment, onSent }) {
       await dispatch(sendAttachment(conversationId, attachment, caption.trim()));
       onSent();
     } catch {
-      setError('root', { message: 'The file couldn’t be saved for sending. Free some storage and try again.' });
+      setError('root', {
+        message: 'The file couldn’t be saved for sending. Free some storage and try again.',
+      });
     }
   }
 

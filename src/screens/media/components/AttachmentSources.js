@@ -35,8 +35,16 @@ function CameraDeniedNotice() {
       <Text variant="headline" color="warning">
         Foyer can’t use the camera
       </Text>
-      <Text variant="secondary">Allow camera access in your phone’s settings, or choose from the library.</Text>
-      <Button label="Open settings" variant="secondary" size="small" onPress={media.openSettings} style={styles.action} />
+      <Text variant="secondary">
+        Allow camera access in your phone’s settings, or choose from the library.
+      </Text>
+      <Button
+        label="Open settings"
+        variant="secondary"
+        size="small"
+        onPress={media.openSettings}
+        style={styles.action}
+      />
     </View>
   );
 }

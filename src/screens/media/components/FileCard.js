@@ -62,6 +62,13 @@ export function FileCard({ icon, tone, title, detail, isBusy, trailing, label, o
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 10, borderRadius: radius.tile + 2, backgroundColor: colors.surface },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 10,
+    borderRadius: radius.tile + 2,
+    backgroundColor: colors.surface,
+  },
   texts: { flex: 1, gap: 1 },
 }));

@@ -9,7 +9,6 @@ const MAX_WIDTH = 280;
 // Just inside the widest bubble, so that a caption wraps at about the width of the media.
 const WINDOW_WIDTH_RATIO = 0.7;
 
-
 export function MediaMessageContent({ message, onLongPress }) {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_RATIO, MAX_WIDTH);

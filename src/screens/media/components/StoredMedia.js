@@ -19,7 +19,10 @@ function ViewerButton({ label, message, ...props }) {
 function Photo({ message, cardStyle, onLongPress }) {
   const { media } = message;
   const isOnline = useIsOnline();
-  const { url, loadCount, hasFailed, renewUrl, handleError, handleLoad } = useRenewableUrl(media, 'thumbnailUrl');
+  const { url, loadCount, hasFailed, renewUrl, handleError, handleLoad } = useRenewableUrl(
+    media,
+    'thumbnailUrl',
+  );
   if (hasFailed) {
     return (
       <FileCard

@@ -39,7 +39,12 @@ export function VideoThumbnail({ messageId, uri, sizeBytes, onError }) {
   return (
     <View style={[styles.frame, styles.video]}>
       {posterUri && (
-        <Image accessibilityLabel="Video" source={posterUri} contentFit="cover" style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel="Video"
+          source={posterUri}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <View style={styles.play}>
         <Icon icon={Play} size={22} color="onMedia" fill={colors.onMedia} />
@@ -52,7 +57,12 @@ export function VideoThumbnail({ messageId, uri, sizeBytes, onError }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { width: '100%', overflow: 'hidden', borderRadius: radius.tile + 2, backgroundColor: colors.surfaceMuted },
+  frame: {
+    width: '100%',
+    overflow: 'hidden',
+    borderRadius: radius.tile + 2,
+    backgroundColor: colors.surfaceMuted,
+  },
   video: {
     aspectRatio: VIDEO_ASPECT_RATIO,
     alignItems: 'center',

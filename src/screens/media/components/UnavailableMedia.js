@@ -35,7 +35,8 @@ function FailedDownload({ media, ...props }) {
 /** An inbound file that the server does not have: on its way, failed, too large or deleted. */
 export function UnavailableMedia({ message: { kind, media }, cardStyle, onLongPress }) {
   const cardProps = { title: (kind === 'document' && media?.fileName) || TITLES[kind], style: cardStyle };
-  if (media?.status === 'failed') return <FailedDownload media={media} onLongPress={onLongPress} {...cardProps} />;
+  if (media?.status === 'failed')
+    return <FailedDownload media={media} onLongPress={onLongPress} {...cardProps} />;
   if (media?.status === 'pending')
     return <FileCard icon={CloudDownload} tone="primary" detail="Receiving…" isBusy {...cardProps} />;
   const detail = media

@@ -17,7 +17,10 @@ export function UploadProgress({ messageId, sizeBytes }) {
   return (
     <View style={styles.row}>
       <View style={styles.progress}>
-        <Text variant="caption" color="textSecondary">{`Sending · ${percent}% of ${formatFileSize(sizeBytes)}`}</Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+        >{`Sending · ${percent}% of ${formatFileSize(sizeBytes)}`}</Text>
         <ProgressBar label="Upload progress" percent={percent} />
       </View>
       <IconButton

@@ -2,15 +2,15 @@ import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { createThemedStyles, MIN_TARGET_SIZE } from '../../../theme';
-import { formatDuration } from '../fileLabels';
+import { MIN_TARGET_SIZE } from '../../../theme';
+import { formatPlaybackTime } from '../fileLabels';
 import { useShareMedia } from '../hooks/useShareMedia';
 import { useVoiceNote } from '../hooks/useVoiceNote';
 import { FileCard } from './FileCard';
@@ -34,10 +34,10 @@ function UnplayableVoiceNote({ media, ...props }) {
 }
 
 export function VoiceNote({ message: { media }, cardStyle, onLongPress }) {
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const { phase, currentTime, duration, togglePlayback } = useVoiceNote(media.id);
-  if (phase === 'unplayable') return <UnplayableVoiceNote media={media} style={cardStyle} onLongPress={onLongPress} />;
+  if (phase === 'unplayable')
+    return <UnplayableVoiceNote media={media} style={cardStyle} onLongPress={onLongPress} />;
 
   const isPlaying = phase === 'playing';
   return (
@@ -62,19 +62,22 @@ export function VoiceNote({ message: { media }, cardStyle, onLongPress }) {
           </Text>
           {duration > 0 && (
             <Text variant="caption" color="textSecondary">
-              {`${formatDuration(currentTime)} / ${formatDuration(duration)}`}
+              {`${formatPlaybackTime(currentTime)} / ${formatPlaybackTime(duration)}`}
             </Text>
           )}
         </View>
-        <ProgressBar label="Playback position" percent={duration > 0 ? Math.round((100 * currentTime) / duration) : 0} />
+        <ProgressBar
+          label="Playback position"
+          percent={duration > 0 ? Math.round((100 * currentTime) / duration) : 0}
+        />
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 4 },
   spinner: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
   details: { flex: 1, gap: 7, paddingRight: 3 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-}));
+});
