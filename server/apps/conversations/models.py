@@ -80,8 +80,12 @@ class Conversation(StudioModel):
         return self.attention_reason is not None
 
     @property
-    def handled_by_assistant_only(self) -> bool:
-        return self.last_inbound_at is not None and self.last_member_message_at is None
+    def contact_name(self) -> str:
+        return self.contact.name
+
+    @property
+    def contact_phone(self) -> str:
+        return self.contact.phone
 
     @property
     def is_window_open(self) -> bool:

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 
 from apps.accounts.models import Member
 from apps.conversations.models import CONVERSATION_SORT_FIELDS, Conversation, ConversationTombstone, Message
@@ -13,6 +13,22 @@ FILTER_NAMES = ["all", "mine", "unassigned", "needs_attention"]
 MAX_COUNT = 100
 MAX_CHANGED_CONVERSATIONS = 300
 MAX_CHANGED_MESSAGES = 200
+ROW_FIELDS = [
+    *CONVERSATION_SORT_FIELDS,
+    "version",
+    "contact_id",
+    "contact_name",
+    "contact_phone",
+    "assignee_id",
+    "tag_ids",
+    "archived",
+    "attention_reason",
+    "unread_count",
+    "last_message",
+    "last_inbound_at",
+    "last_member_message_at",
+    "assistant_paused_until",
+]
 
 
 def query_conversations(studio_id: UUID) -> QuerySet[Conversation]:
@@ -42,11 +58,17 @@ def build_filter_condition(filter_name: str, member: Member) -> Q:
 
 def filter_conversations(
     *, member: Member, filter_name: str, archived: bool, tag_id: UUID | None
-) -> QuerySet[Conversation]:
-    conversations = query_conversations(member.studio_id).filter(
-        build_filter_condition(filter_name, member), archived=archived
+) -> QuerySet[Any]:
+    """Return named tuples for ConversationSerializer: building models would double the cost of a page."""
+    condition = build_filter_condition(filter_name, member)
+    if tag_id:
+        condition &= Q(tag_ids__contains=[tag_id])
+    return (
+        Conversation.for_studio(member.studio_id)
+        .filter(condition, archived=archived)
+        .annotate(contact_name=F("contact__name"), contact_phone=F("contact__phone"))
+        .values_list(*ROW_FIELDS, named=True)
     )
-    return conversations.filter(tag_ids__contains=[tag_id]) if tag_id else conversations
 
 
 def count_conversations(member: Member) -> dict[str, int]:

@@ -1,4 +1,7 @@
+from collections.abc import Callable
 from datetime import UTC, datetime
+from functools import cache
+from operator import attrgetter
 from typing import Any
 
 from rest_framework import serializers
@@ -22,6 +25,28 @@ class TimestampField(serializers.DateTimeField):
 
     def to_representation(self, value: datetime) -> str:
         return format_timestamp(value)
+
+
+@cache
+def build_field_readers(
+    serializer_class: type[serializers.Serializer],
+) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
+    """Return each field's name, the function that reads its value, and the function that formats it."""
+    return [
+        (name, attrgetter(field.source) if field.source != "*" else lambda row: row, field.to_representation)
+        for name, field in serializer_class().fields.items()
+    ]
+
+
+class EntitySerializer(serializers.Serializer):
+    # For output that reads plain attributes and takes no context. DRF would copy the fields for each
+    # instance and inspect each value. (A docstring here would describe every subclass in the schema.)
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        return {
+            name: None if (value := read_value(instance)) is None else format_value(value)
+            for name, read_value, format_value in build_field_readers(type(self))
+        }
 
 
 class ExternalTextField(serializers.CharField):

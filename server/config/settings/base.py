@@ -91,6 +91,8 @@ LOGGING = {
     "loggers": {
         "django.request": {"level": "ERROR"},
         "uvicorn": {"handlers": ["console"], "propagate": False},
+        # Naming it keeps the level that uvicorn's --log-level set.
+        "uvicorn.error": {},
         "uvicorn.access": {"handlers": ["console"], "propagate": False},
     },
 }

@@ -2,13 +2,21 @@ from config.settings.environment import env
 
 REDIS_URL = env.str("REDIS_URL")
 
-CACHES = {"default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}}
+_redis_timeouts = {"socket_connect_timeout": 1, "socket_timeout": 2}
+
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "OPTIONS": _redis_timeouts,
+    }
+}
 
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         # redis-py's default read timeout would close an idle subscription.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": None, "socket_connect_timeout": 2}]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, **_redis_timeouts, "socket_timeout": None, "socket_keepalive": True}]},
     }
 }
 
@@ -20,7 +28,7 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 
 # A request never waits for the broker: the periodic tasks requeue whatever it did not accept.
 CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, **_redis_timeouts}
 
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval_seconds, "options": {"expires": interval_seconds}}

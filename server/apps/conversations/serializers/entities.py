@@ -4,7 +4,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from apps.conversations.models import Conversation, Message
-from apps.core.serializers import TimestampField
+from apps.core.serializers import EntitySerializer, TimestampField
 from apps.media.serializers import MediaSerializer
 from apps.media.signed_urls import build_media_url
 from apps.payments.serializers import MessagePaymentSerializer
@@ -12,7 +12,7 @@ from apps.payments.serializers import MessagePaymentSerializer
 PREVIEW_LENGTH = 120
 
 
-class MessageSummarySerializer(serializers.Serializer):
+class MessageSummarySerializer(EntitySerializer):
     id = serializers.UUIDField()
     senderType = serializers.ChoiceField(Message.SenderType.choices, source="sender_type")
     senderMemberId = serializers.UUIDField(source="sender_member_id", allow_null=True)
@@ -54,17 +54,18 @@ class StoredLastMessageField(serializers.JSONField):
     pass
 
 
-class ConversationSerializer(serializers.Serializer):
+# Reads a Conversation, or a named tuple of queries.ROW_FIELDS.
+class ConversationSerializer(EntitySerializer):
     id = serializers.UUIDField()
     version = serializers.IntegerField()
     contactId = serializers.UUIDField(source="contact_id")
-    contactName = serializers.CharField(source="contact.name")
-    contactPhone = serializers.CharField(source="contact.phone")
+    contactName = serializers.CharField(source="contact_name")
+    contactPhone = serializers.CharField(source="contact_phone")
     assigneeId = serializers.UUIDField(source="assignee_id", allow_null=True)
     tagIds = serializers.ListField(child=serializers.UUIDField(), source="tag_ids")
     pinned = serializers.BooleanField()
     archived = serializers.BooleanField()
-    needsAttention = serializers.BooleanField(source="needs_attention")
+    needsAttention = serializers.SerializerMethodField(method_name="get_needs_attention")
     attentionReason = serializers.ChoiceField(
         Conversation.AttentionReason.choices, source="attention_reason", allow_null=True
     )
@@ -73,7 +74,13 @@ class ConversationSerializer(serializers.Serializer):
     lastMessageAt = TimestampField(source="last_message_at")
     lastInboundAt = TimestampField(source="last_inbound_at", allow_null=True)
     assistantPausedUntil = TimestampField(source="assistant_paused_until", allow_null=True)
-    handledByAssistantOnly = serializers.BooleanField(source="handled_by_assistant_only")
+    handledByAssistantOnly = serializers.SerializerMethodField(method_name="is_handled_by_assistant_only")
+
+    def get_needs_attention(self, conversation: Conversation) -> bool:
+        return conversation.attention_reason is not None
+
+    def is_handled_by_assistant_only(self, conversation: Conversation) -> bool:
+        return conversation.last_inbound_at is not None and conversation.last_member_message_at is None
 
 
 class TombstoneSerializer(serializers.Serializer):
