@@ -102,17 +102,17 @@ test('an admin adds, reprices and deletes a class', async ({ page, studio }) => 
   await openTab(page, 'Settings');
   await getButton(page, 'Classes').click();
 
-  await getButton(page, 'Add a class').click();
+  await getButton(page, 'Create a class').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Barre');
   await page.getByRole('textbox', { name: 'Price' }).fill('18,5');
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Create class').click();
   await expect(getSheet(page, 'New class')).toBeHidden();
   await getButton(page, 'Barre, €18.50').click();
   await page.getByRole('textbox', { name: 'Price' }).fill('20');
   await getButton(page, 'Save').click();
   await expect(getSheet(page, 'Edit class')).toBeHidden();
   await getButton(page, 'Barre, €20.00').click();
-  await getButton(page, 'Delete class').click();
+  await getButton(getSheet(page, 'Edit class'), 'Delete').click();
   await getButton(page.getByRole('alertdialog'), 'Delete').click();
 
   await expect(page.getByText('No classes yet')).toBeVisible();

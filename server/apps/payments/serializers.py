@@ -4,12 +4,8 @@ from rest_framework import serializers
 
 from apps.core.pagination import PageQuerySerializer
 from apps.core.serializers import TimestampField
+from apps.core.single_line import SingleLineField
 from apps.payments.models import MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, Payment
-
-
-class SingleLineField(serializers.CharField):
-    def to_internal_value(self, data: Any) -> str:
-        return " ".join(super().to_internal_value(data).split())
 
 
 class ClassOfferSerializer(serializers.Serializer):

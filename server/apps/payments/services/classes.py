@@ -15,7 +15,7 @@ def save_class(events: StudioEvents, class_offer: ClassOffer, *, currency: str) 
     other_classes = ClassOffer.for_studio(events.studio_id).exclude(id=class_offer.id)
     if other_classes.filter(title__iexact=class_offer.title).exists():
         problem = f"A class with title={class_offer.title!r} already exists."
-        raise ConflictError(problem, code="duplicate_title", fields={"title": [problem]})
+        raise ConflictError(problem, code="duplicate", fields={"title": [problem]})
     class_offer.save()
     events.add_resource_change("classes", class_offer.id)
 

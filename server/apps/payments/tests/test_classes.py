@@ -36,7 +36,7 @@ def test_deletion_is_published(admin_api, class_path, published_frames):
 def test_title_is_unique_in_any_letter_case(admin_api, class_path):
     response = admin_api.post("/classes", {"title": "TRIAL CLASS", "priceMinor": 100})
 
-    assert (response.status_code, response.json()["code"]) == (409, "duplicate_title")
+    assert (response.status_code, response.json()["code"]) == (409, "duplicate")
 
 
 def test_price_has_the_limits_of_a_link(admin_api, class_path):

@@ -1,21 +1,54 @@
-import { StyleSheet, View } from 'react-native';
+import { useForm } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 
-import { Button } from '../../../components/Button';
-import { InlineError } from '../../../components/InlineError';
+import { useDeleteClassMutation, useSaveClassMutation } from '../../../api/paymentsApi';
 import { FormField } from '../../../components/TextField';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useClassForm } from '../hooks/useClassForm';
-import { buildLineRules, MAX_TITLE_LENGTH } from '../textRules';
+import { selectStudio } from '../../../store/directory/selectors';
+import { formatAmountInput, parseAmount } from '../../../utils/money';
+import { SheetForm } from '../../replyTools/components/SheetForm';
+import { useConfirmedDelete } from '../../replyTools/hooks/useConfirmedDelete';
+import { buildTextRules } from '../../replyTools/validation';
 import { AmountField } from './AmountField';
 
-const TITLE_RULES = buildLineRules('Enter a name.', MAX_TITLE_LENGTH);
+const TITLE_RULES = buildTextRules('Give the class a name.', 100);
+const DUPLICATE_ERROR = { name: 'title', message: 'There is already a class with this name.' };
 
-export function ClassForm({ classOffer, studio, onDone }) {
-  const isOnline = useIsOnline();
-  const form = useClassForm({ classOffer, studio, onDone });
+export function ClassForm({ item: classOffer, onSaved, onDeleted }) {
+  const studio = useSelector(selectStudio);
+  const [saveClass] = useSaveClassMutation();
+  const [deleteClass] = useDeleteClassMutation();
+  const confirmDelete = useConfirmedDelete();
+  const defaultValues = classOffer
+    ? { title: classOffer.title, price: formatAmountInput(classOffer.priceMinor, studio) }
+    : { title: '', price: '' };
+  const form = useForm({ defaultValues });
+
+  async function handleSubmit({ title, price }) {
+    await saveClass({
+      id: classOffer?.id,
+      title,
+      priceMinor: parseAmount(price, studio).amountMinor,
+    }).unwrap();
+    onSaved();
+  }
+
+  function handleDelete() {
+    confirmDelete({
+      title: `Delete “${classOffer.title}”?`,
+      message: 'The assistant stops offering it. Links that were already sent keep working.',
+      sendRequest: () => deleteClass(classOffer.id),
+      onDeleted,
+    });
+  }
 
   return (
-    <View style={styles.form}>
+    <SheetForm
+      form={form}
+      submitLabel={classOffer ? 'Save' : 'Create class'}
+      duplicateError={DUPLICATE_ERROR}
+      onSubmit={handleSubmit}
+      onDelete={classOffer && handleDelete}
+    >
       <FormField
         control={form.control}
         name="title"
@@ -24,19 +57,6 @@ export function ClassForm({ classOffer, studio, onDone }) {
         rules={TITLE_RULES}
       />
       <AmountField control={form.control} name="price" label="Price" studio={studio} />
-      <InlineError message={form.errorMessage} />
-      <Button label="Save" isLoading={form.isSaving} disabled={!isOnline} onPress={form.submitClass} />
-      {classOffer && (
-        <Button
-          label="Delete class"
-          variant="danger"
-          isLoading={form.isDeleting}
-          disabled={!isOnline}
-          onPress={form.confirmDeletion}
-        />
-      )}
-    </View>
+    </SheetForm>
   );
 }
-
-const styles = StyleSheet.create({ form: { gap: 12 } });

@@ -9,9 +9,9 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsBefore } from '../../../hooks/useServerTime';
 import { formatAmount } from '../../../utils/money';
 import { getWindowEnd } from '../../../utils/replyWindow';
+import { buildTextRules } from '../../replyTools/validation';
 import { useLinkForm } from '../hooks/useLinkForm';
 import { useSendLink } from '../hooks/useSendLink';
-import { buildLineRules, MAX_DESCRIPTION_LENGTH } from '../textRules';
 import { AmountField } from './AmountField';
 import { ClassPicker } from './ClassPicker';
 import { LinkPreview } from './LinkPreview';
@@ -20,7 +20,7 @@ const MODES = [
   { value: 'class', label: 'Class' },
   { value: 'custom', label: 'Custom amount' },
 ];
-const DESCRIPTION_RULES = buildLineRules('Say what the payment is for.', MAX_DESCRIPTION_LENGTH);
+const DESCRIPTION_RULES = buildTextRules('Say what the payment is for.', 200);
 
 function formatSendLabel(terms, canRetry, studio) {
   if (!terms) return 'Send link';
@@ -31,10 +31,11 @@ export function PaymentLinkForm({ studio, conversation, openSheet, onClose }) {
   const isOnline = useIsOnline();
   const isWindowOpen = useIsBefore(getWindowEnd(conversation));
   const { mode, setMode, control, terms, submitTerms, ...picker } = useLinkForm(studio);
-  const { sendLink, isSending, errorMessage, canRetry, isRefusedByWindow } = useSendLink(
-    conversation.contactId,
-    onClose,
-  );
+  const { sendLink, isSending, errorMessage, canRetry, isRefusedByWindow } = useSendLink({
+    contactId: conversation.contactId,
+    terms,
+    onSent: onClose,
+  });
 
   return (
     <View style={styles.form}>
@@ -49,7 +50,7 @@ export function PaymentLinkForm({ studio, conversation, openSheet, onClose }) {
             name="description"
             label="Description"
             placeholder="Private session"
-            returnKeyType="done"
+            enterKeyHint="done"
             rules={DESCRIPTION_RULES}
           />
         </>
@@ -80,4 +81,4 @@ export function PaymentLinkForm({ studio, conversation, openSheet, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: 12 } });
+const styles = StyleSheet.create({ form: { gap: 14 } });

@@ -4,7 +4,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useListClassesQuery } from '../../../api/paymentsApi';
 import { useSheetDiscardGuard } from '../../../components/SheetContext';
 import { parseAmount } from '../../../utils/money';
-import { collapseWhitespace } from '../textRules';
 
 function getClassTerms(classOffer) {
   if (!classOffer) return null;
@@ -13,7 +12,7 @@ function getClassTerms(classOffer) {
 
 function getCustomTerms({ amount, description }, studio) {
   const { amountMinor } = parseAmount(amount, studio);
-  return amountMinor ? { amountMinor, description: collapseWhitespace(description) } : null;
+  return amountMinor ? { amountMinor, description: description.trim().replace(/\s+/g, ' ') } : null;
 }
 
 /** `terms` is `{amountMinor, description, classId?}`, or null until there is an amount. */
@@ -36,9 +35,9 @@ export function useLinkForm(studio) {
     ? getCustomTerms(values, studio)
     : getClassTerms(classes?.find(({ id }) => id === classId));
 
-  /** Calls `onValid(terms)`, or shows the errors of the custom amount's fields. */
+  /** Calls `onValid()`, or shows the errors of the custom amount's fields. */
   function submitTerms(onValid) {
-    return isCustom ? handleSubmit(() => onValid(terms))() : onValid(terms);
+    return isCustom ? handleSubmit(onValid)() : onValid();
   }
 
   return { mode, setMode, classesQuery, classId, setClassId, control, terms, submitTerms };

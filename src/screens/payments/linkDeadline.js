@@ -1,5 +1,3 @@
-import { formatAmount } from '../../utils/money';
-
 const LINK_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Returns `formatDeadline(now)`: the day in `timeZone`, such as "16 Jan", on which a link sent now expires. */
@@ -10,9 +8,4 @@ export function createDeadlineFormatter(timeZone) {
     const expiresAt = new Date(now + LINK_LIFETIME_MS);
     return `${dayFormat.format(expiresAt)} ${monthFormat.format(expiresAt)}`;
   };
-}
-
-/** The server's message for a link, up to its URL. */
-export function formatLinkMessage({ description, amountMinor }, deadline, studio) {
-  return `${description} · ${formatAmount(amountMinor, studio)}\nPay here by ${deadline}: `;
 }
