@@ -11,8 +11,9 @@ import { Touchable } from './Touchable';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 6000;
-// Clears the tab bar, and the message box of a conversation.
+// The heights to clear: the tab bar, and the header of a conversation.
 const BOTTOM_OFFSET = 76;
+const TOP_OFFSET = 108;
 
 const ToastContext = createContext(null);
 
@@ -56,18 +57,23 @@ function Toast({ toast, onDismiss }) {
   );
 }
 
-export function ToastProvider({ children }) {
+export function ToastProvider({ isAtTop, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
   const dismissToast = useCallback(() => setToast(null), []);
+  const position = isAtTop ? { top: insets.top + TOP_OFFSET } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   return (
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.containerContent}>
+        <View style={[styles.container, position]}>
+          <KeyboardStickyView
+            enabled={!isAtTop}
+            offset={{ opened: insets.bottom }}
+            style={styles.containerContent}
+          >
             <Toast toast={toast} onDismiss={dismissToast} />
           </KeyboardStickyView>
         </View>

@@ -1,8 +1,8 @@
-import { navigationRef } from '../navigation/navigationRef';
+import { getCurrentRoute } from '../navigation/navigationRef';
 import { selectIsForeground } from '../store/device/slice';
 
 /** The id of the conversation that the member is looking at, or null. */
 export function getConversationIdOnScreen(state) {
-  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : null;
+  const route = getCurrentRoute();
   return selectIsForeground(state) && route?.name === 'Conversation' ? route.params.conversationId : null;
 }

@@ -49,6 +49,4 @@ export async function pressControl(role, name) {
   await advanceTime();
 }
 
-export function getCurrentRoute() {
-  return navigationRef.getCurrentRoute();
-}
+export { getCurrentRoute } from '../navigation/navigationRef';

@@ -22,6 +22,13 @@ function createDefaultRoutes({ member, conversations, messages }, getSequence) {
     'POST /auth/studio': { token: buildToken(member), memberships },
     'GET /members': buildPage([ADMIN, AGENT]),
     'GET /auth/providers': buildPage([]),
+    'GET /home/metrics': {
+      currency: 'EUR',
+      assistantSalesMinor: 0,
+      dailySales: [],
+      chatsHandled: 0,
+      newLeads: 0,
+    },
     'GET /tags': buildPage([]),
     'GET /conversations': buildPage(conversations),
     'GET /conversations/counts': {
