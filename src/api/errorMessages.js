@@ -8,6 +8,7 @@ const COMMON_MESSAGES = {
   body_too_large: "That's too large to send.",
   body_too_long: 'That message is too long.',
   window_closed: 'The 24-hour reply window has closed.',
+  too_many_classes: 'A studio can have 200 classes. Delete one first.',
 };
 
 /**
