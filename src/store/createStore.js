@@ -13,6 +13,8 @@ import { addSessionListeners } from './session/listeners';
 import { selectToken } from './session/selectors';
 import { restoreSession } from './session/thunks';
 import { createSessionRunner } from './sync/epoch';
+import { addTypingListeners } from './typing/listeners';
+import { addUploadListeners } from './uploads/listeners';
 
 /** Creates the store and starts it: it reads the storage, restores the session and synchronizes. */
 export function createStore(services) {
@@ -32,6 +34,8 @@ export function createStore(services) {
   addSessionListeners(listeners.startListening);
   addConversationListeners(listeners.startListening);
   addCacheListeners(listeners.startListening);
+  addTypingListeners(listeners.startListening);
+  addUploadListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: createRootReducer(services.storage),

@@ -5,6 +5,7 @@ import { api } from '../api/api';
 import { cachedConversationsSlice, cachedInboxSlice } from './cache/slices';
 import { createStorages } from './cache/storages';
 import { conversationsSlice } from './conversations/slice';
+import { reduceConversationTable } from './conversations/table';
 import { deviceSlice } from './device/slice';
 import { directorySlice } from './directory/slice';
 import { draftsSlice } from './drafts/slice';
@@ -44,6 +45,7 @@ export function createRootReducer(storage) {
     session: sessionSlice.reducer,
     device: deviceSlice.reducer,
     sync: syncSlice.reducer,
+    conversationTable: clearOnSessionChange({ reducer: reduceConversationTable }),
     conversations: clearOnSessionChange(conversationsSlice),
     messages: clearOnSessionChange(messagesSlice),
     typing: clearOnSessionChange(typingSlice),

@@ -5,6 +5,7 @@ import { olderPageReceived, refreshReceived } from '../messages/slice';
 import { updateCache } from './thunks';
 
 const CACHE_UPDATE_INTERVAL_MS = 1000;
+const SOURCE_SLICE_NAMES = ['conversationTable', 'conversations', 'messages'];
 
 export function addCacheListeners(startListening) {
   // A timeline can be dropped as soon as it closes, and the process can end as soon as it is in the background.
@@ -15,7 +16,7 @@ export function addCacheListeners(startListening) {
 
   startListening({
     predicate: (action, state, previousState) =>
-      state.conversations !== previousState.conversations || state.messages !== previousState.messages,
+      SOURCE_SLICE_NAMES.some((name) => state[name] !== previousState[name]),
     effect: async (action, listener) => {
       listener.unsubscribe();
       await listener.delay(CACHE_UPDATE_INTERVAL_MS);

@@ -20,7 +20,6 @@ export function getListParams(listKey) {
 export function createListPredicate(listKey, memberId) {
   const { archived = false, filter, tagId } = getListParams(listKey);
   return (conversation) =>
-    !conversation.isDeleted &&
     conversation.archived === archived &&
     (filter !== 'mine' || conversation.assigneeId === memberId) &&
     (filter !== 'unassigned' || conversation.assigneeId === null) &&

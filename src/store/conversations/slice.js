@@ -1,8 +1,12 @@
-import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 
-import { mergeByVersion } from '../mergeByVersion';
-import { eventsReceived, resyncCompleted, syncReset } from '../sync/actions';
-import { createTombstone, getConversationSortKey } from './entities';
+import { syncReset } from '../sync/actions';
+import { getConversationSortKey } from './entities';
+
+/** Payload: conversations from a response. */
+export const conversationsReceived = createAction('conversations/conversationsReceived');
+/** Payload: an id for which the server, and not a proxy, answered `not_found`. */
+export const conversationNotFound = createAction('conversations/conversationNotFound');
 
 export const UNLOADED_LIST = {
   isLoaded: false,
@@ -12,22 +16,11 @@ export const UNLOADED_LIST = {
   hasFailed: false,
 };
 
-// The table is replaced, not drafted: Immer would create a proxy for each entity that the merge reads.
-function mergeConversations(state, conversations) {
-  state.entities = mergeByVersion(original(state).entities, conversations);
-}
-
+/** The lists and the optimistic changes. The conversations themselves are in table.js. */
 export const conversationsSlice = createSlice({
   name: 'conversations',
-  initialState: { entities: {}, lists: {}, overlays: {} },
+  initialState: { lists: {}, overlays: {} },
   reducers: {
-    conversationsReceived(state, { payload: conversations }) {
-      mergeConversations(state, conversations);
-    },
-    /** The server's `not_found`, never a proxy's 404. Ids are never reused, so no version can bring the conversation back. */
-    conversationNotFound(state, { payload: id }) {
-      mergeConversations(state, [createTombstone({ id, version: Number.MAX_SAFE_INTEGER })]);
-    },
     listOpened(state, { payload: listKey }) {
       state.lists[listKey] ??= UNLOADED_LIST;
     },
@@ -36,7 +29,6 @@ export const conversationsSlice = createSlice({
       if (list?.nextCursor) state.lists[listKey] = { ...list, isNextPageRequested: true, hasFailed: false };
     },
     pageReceived(state, { payload: { listKey, results, nextCursor } }) {
-      mergeConversations(state, results);
       const boundarySortKey = nextCursor ? getConversationSortKey(results.at(-1)) : null;
       state.lists[listKey] = { ...UNLOADED_LIST, isLoaded: true, nextCursor, boundarySortKey };
     },
@@ -51,23 +43,10 @@ export const conversationsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(syncReset, (state) => {
-        state.entities = {};
-        for (const listKey of Object.keys(state.lists)) state.lists[listKey] = UNLOADED_LIST;
-      })
-      .addMatcher(isAnyOf(eventsReceived, resyncCompleted), (state, { payload }) => {
-        mergeConversations(state, payload.conversations);
-      }),
+    builder.addCase(syncReset, (state) => {
+      for (const listKey of Object.keys(state.lists)) state.lists[listKey] = UNLOADED_LIST;
+    }),
 });
 
-export const {
-  conversationsReceived,
-  conversationNotFound,
-  listOpened,
-  nextPageRequested,
-  pageReceived,
-  pageFailed,
-  overlayAdded,
-  overlayRemoved,
-} = conversationsSlice.actions;
+export const { listOpened, nextPageRequested, pageReceived, pageFailed, overlayAdded, overlayRemoved } =
+  conversationsSlice.actions;

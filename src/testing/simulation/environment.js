@@ -45,6 +45,7 @@ export function createEnvironment({ seed = 1, limits, storage = createMemoryStor
       storage,
       network,
       appState,
+      media: { clearCache() {}, deleteAttachment() {} },
       tokenStorage: {
         readToken: async () => environment.token,
         writeToken: async (token) => void (environment.token = token),
