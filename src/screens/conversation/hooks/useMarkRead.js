@@ -5,15 +5,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectServerEntities } from '../../../store/conversations/selectors';
 import { updateConversations } from '../../../store/conversations/thunks';
 import { selectIsForeground, selectIsOnline } from '../../../store/device/slice';
-import { selectTimeline } from '../../../store/messages/selectors';
+import { selectIsTimelineCurrent } from '../../../store/messages/selectors';
 
 const RETRY_DELAY_MS = 5000;
 
 /** The version to report as read, or null when nothing is unread or the messages are not in view. */
 function selectReadVersion(state, conversationId) {
   const conversation = selectServerEntities(state)[conversationId];
-  const timeline = selectTimeline(state, conversationId);
-  const isTimelineCurrent = timeline?.isLoaded && !timeline.isStale && !timeline.hasRefreshFailed;
+  const isTimelineCurrent = selectIsTimelineCurrent(state, conversationId);
   const isVisible = isTimelineCurrent && selectIsForeground(state) && selectIsOnline(state);
   return isVisible && conversation?.unreadCount > 0 ? conversation.version : null;
 }

@@ -1,16 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectTimeline, selectVisibleMessages } from '../../../store/messages/selectors';
+import {
+  selectIsTimelineCurrent,
+  selectTimeline,
+  selectVisibleMessages,
+} from '../../../store/messages/selectors';
 import { buildTimelineItems } from '../timelineItems';
 import { useNotes } from './useNotes';
 
 /** What was unread when the screen opened, so that the divider stays in place once it is read. */
 function useUnreadRange(conversation) {
-  const isCurrent = useSelector((state) => {
-    const timeline = selectTimeline(state, conversation.id);
-    return Boolean(timeline?.isLoaded && !timeline.isStale);
-  });
+  const isCurrent = useSelector((state) => selectIsTimelineCurrent(state, conversation.id));
   const [range, setRange] = useState(null);
   if (isCurrent && !range) setRange({ count: conversation.unreadCount, version: conversation.version });
   return range;
