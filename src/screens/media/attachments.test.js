@@ -1,0 +1,34 @@
+import { findSizeProblem, prepareAttachment } from './attachments';
+import { describeFile } from './fileLabels';
+
+test('a 9 MB HEIC photo is judged by the size of its JPEG', async () => {
+  const sizes = { 'file:///IMG_1.HEIC': 9_000_000, 'file:///converted.jpg': 800_000 };
+  const mediaService = {
+    convertPhoto: async () => ({ uri: 'file:///converted.jpg', width: 1536, height: 2048 }),
+    getFileSize: async (uri) => sizes[uri],
+  };
+  const pickedFile = { kind: 'image', uri: 'file:///IMG_1.HEIC', fileName: 'IMG_1.HEIC' };
+
+  const attachment = await prepareAttachment(mediaService, pickedFile);
+
+  expect(attachment).toMatchObject({ fileName: 'IMG_1.jpg', mimeType: 'image/jpeg', sizeBytes: 800_000 });
+  expect(findSizeProblem(attachment)).toBeNull();
+});
+
+test.each([
+  ['video', 16_000_000, null],
+  ['video', 16_000_001, 'This video is 16.1 MB. The limit for a video is 16 MB.'],
+  ['document', 100_000_000, null],
+  ['document', 250_000_000, 'This document is 250 MB. The limit for a document is 100 MB.'],
+  ['document', 0, 'This document is empty.'],
+])('a %s of %d bytes has the problem %p', (kind, sizeBytes, expectedProblem) => {
+  expect(findSizeProblem({ kind, sizeBytes })).toBe(expectedProblem);
+});
+
+test.each([
+  ['Timetable.pdf', 240_000, 'PDF · 240 kB'],
+  ['README', 12, 'File · 1 kB'],
+  ['Prices v1.2 final', 999_500, 'File · 1 MB'],
+])('%s of %d bytes is described as %s', (fileName, sizeBytes, expectedDescription) => {
+  expect(describeFile({ fileName, sizeBytes })).toBe(expectedDescription);
+});
