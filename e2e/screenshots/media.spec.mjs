@@ -67,3 +67,11 @@ defineScreenshots('media receiving', async ({ page, themeName, capture }) => {
   await getButton(page, 'Retry download').waitFor();
   await capture('media-unavailable');
 });
+
+defineScreenshots('media seed', async ({ page, themeName, capture }) => {
+  const studio = await createStudio({ seed: 'busy' });
+  await openInbox(page, studio.admin, { themeName });
+  await openConversation(page, 'Jonas');
+  await getButton(page, 'Open photo').waitFor();
+  await capture('media-conversation-photo');
+});

@@ -60,6 +60,17 @@ test('a photo travels both ways and opens in the viewer', async ({ page, custome
   await expect(received.getByRole('img')).toHaveJSProperty('naturalWidth', 800);
 });
 
+test('a double tap zooms a photo in the viewer', async ({ page, customer }) => {
+  await sendCustomerFile(customer, 'image', FILES.photo);
+  await getButton(page, 'Open photo').click();
+  const photo = page.getByRole('img', { name: 'Full-size photo' }).last();
+  await expect(photo).toHaveJSProperty('naturalWidth', 800);
+
+  await photo.dblclick({ delay: 30 });
+
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(page.viewportSize().width);
+});
+
 test('a video travels both ways and plays in the viewer', async ({ page, customerPage }) => {
   await sendFromCustomerPage(customerPage, FILES.video);
   await getButton(page, 'Play video').click();
@@ -101,7 +112,7 @@ test('a video past 16 MB is refused with the limit', async ({ page }) => {
   await chooseFile(page, 'Library', FILES.oversizedVideo);
 
   await expect(getSheet(page, 'Attach').getByRole('alert')).toHaveText(
-    'This video is 17 MB. The limit for a video is 16 MB.',
+    'This video is 17 MB. The limit is 16 MB.',
   );
 });
 

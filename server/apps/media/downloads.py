@@ -70,6 +70,7 @@ def copy_to_storage(media: Media) -> None:
         if file.tell() == 0:
             media.status = Media.Status.FAILED
             return
+        file.flush()
         image = decode_image(file) if media.kind == Media.Kind.IMAGE else None
         store_files(media, File(file), image)
 

@@ -21,5 +21,5 @@ export function findSizeProblem({ kind, sizeBytes }) {
   const noun = KIND_NOUNS[kind];
   if (sizeBytes === 0) return `This ${noun} is empty.`;
   if (sizeBytes <= MAX_SIZE_BYTES[kind]) return null;
-  return `This ${noun} is ${formatFileSize(sizeBytes)}. The limit for a ${noun} is ${formatFileSize(MAX_SIZE_BYTES[kind])}.`;
+  return `This ${noun} is ${formatFileSize(sizeBytes)}. The limit is ${formatFileSize(MAX_SIZE_BYTES[kind])}.`;
 }

@@ -17,9 +17,9 @@ test('a 9 MB HEIC photo is judged by the size of its JPEG', async () => {
 
 test.each([
   ['video', 16_000_000, null],
-  ['video', 16_000_001, 'This video is 16.1 MB. The limit for a video is 16 MB.'],
+  ['video', 16_000_001, 'This video is 16.1 MB. The limit is 16 MB.'],
   ['document', 100_000_000, null],
-  ['document', 250_000_000, 'This document is 250 MB. The limit for a document is 100 MB.'],
+  ['document', 250_000_000, 'This document is 250 MB. The limit is 100 MB.'],
   ['document', 0, 'This document is empty.'],
 ])('a %s of %d bytes has the problem %p', (kind, sizeBytes, expectedProblem) => {
   expect(findSizeProblem({ kind, sizeBytes })).toBe(expectedProblem);

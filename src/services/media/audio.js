@@ -31,7 +31,7 @@ export function startAudio(url, onStatus) {
     if (activePlayer === player) activePlayer = null;
     subscription.remove();
     player.pause();
-    player.remove();
+    player.release();
   }
 
   return { play, pause: () => player.pause(), release };

@@ -39,6 +39,13 @@ def test_message_is_published_as_pending_and_again_with_its_file(studio, gateway
     assert read_body(request_url(updated["mediaUrl"])) == content
 
 
+def test_size_is_that_of_the_downloaded_bytes(studio, gateway):
+    gateway.queue_response(GATEWAY_PATH, 200, b"%PDF-1.4")
+    receive_media(studio, kind="document", sizeBytes=1000)
+
+    assert run_download().size_bytes == 8
+
+
 def test_repeated_task_downloads_once(studio, gateway):
     gateway.queue_response(GATEWAY_PATH, 200, create_image())
     receive_media(studio)

@@ -5,13 +5,16 @@ import { StoredMedia } from './StoredMedia';
 import { UnavailableMedia } from './UnavailableMedia';
 import { UnsentMedia } from './UnsentMedia';
 
-const MAX_WIDTH = 280;
-// Just inside the widest bubble, so that a caption wraps at about the width of the media.
-const WINDOW_WIDTH_RATIO = 0.7;
+const MAX_WIDTH = 360;
+
+/** Fills the widest bubble (82% of the timeline, less its padding), so no caption is wider than its media. */
+function getMediaWidth(windowWidth) {
+  return Math.min(Math.floor((windowWidth - 24) * 0.82) - 14, MAX_WIDTH);
+}
 
 export function MediaMessageContent({ message, onLongPress }) {
   const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_RATIO, MAX_WIDTH);
+  const width = getMediaWidth(useWindowDimensions().width);
   const props = { message, onLongPress, cardStyle: message.direction === 'in' && styles.inboundCard };
   const isStored = message.media?.status === 'ready';
   return (
@@ -24,6 +27,6 @@ export function MediaMessageContent({ message, onLongPress }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // Media reaches closer to the bubble's edge than text does.
-  content: { marginHorizontal: -7, marginBottom: 2 },
+  content: { alignSelf: 'center', marginHorizontal: -7, marginBottom: 2 },
   inboundCard: { backgroundColor: colors.background },
 }));
