@@ -59,10 +59,11 @@ defineScreenshots('sign-in, settings and team', async ({ page, themeName, captur
   await getButton(page, 'Cancel').click();
   await closeSheet(page);
   await getButton(page, 'Invite').click();
+  await capture('team-invite');
   await page.getByRole('textbox', { name: 'E-mail' }).fill(studios[0].agent.email);
   await getButton(page, 'Send invitation').click();
   await page.getByRole('alert').waitFor();
-  await capture('team-invite');
+  await capture('team-invite-error');
 });
 
 defineScreenshots('team states', async ({ page, themeName, capture }) => {

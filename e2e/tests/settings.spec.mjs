@@ -10,7 +10,7 @@ import {
 import { expect, test } from '../support/fixtures.mjs';
 import { listEmails, waitForEmail } from '../support/stack.mjs';
 
-/** 'dark' or 'light' when every opaque background at a grid of points on the screen is so, or else 'mixed'. */
+/** 'dark' or 'light' when the top surface at five heights of the screen is so, or else 'mixed'. */
 function detectTheme(page) {
   return page.evaluate(() => {
     function getBrightness(element) {
@@ -128,6 +128,6 @@ test('a removed member returns to Sign in with an empty cache', async ({ page, s
 
   await studio.admin.callApi('DELETE', `/members/${studio.agent.id}`);
 
-  await expect(page.getByText('Welcome to Foyer')).toBeVisible();
+  await expect(page.getByText('You were signed out on this phone')).toBeVisible();
   await expect.poll(() => readStorage(page)).not.toMatch(/private question|Maya|Northlight|foyer\.token/);
 });

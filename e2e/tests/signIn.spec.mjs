@@ -7,6 +7,7 @@ import {
   signInByCode,
   waitForSignInLink,
 } from '../support/signIn.mjs';
+import { waitForEmail, waitForSignInCode } from '../support/stack.mjs';
 import { createStudio } from '../support/studio.mjs';
 
 async function expectSignedInAs(page, name) {
@@ -28,6 +29,23 @@ test('an invited member signs in with the mailed code, and stays signed out afte
   await page.reload();
 
   await expect(page.getByText('Welcome to Foyer')).toBeVisible();
+});
+
+test("an invitation's link fills the e-mail field, and a code read elsewhere signs in", async ({
+  page,
+  studio,
+}) => {
+  const email = studio.admin.email.replace('ana', 'nora+work');
+  await studio.admin.callApi('POST', '/members', { email, role: 'agent' });
+  await page.goto((await waitForEmail(email)).text.match(/http\S+/)[0]);
+  await page.getByRole('link', { name: 'Open Foyer' }).click();
+  await expect(page.getByRole('textbox', { name: 'Work e-mail' })).toHaveValue(email);
+  await waitForSignInLink(email);
+
+  await getButton(page, 'I already have a code').click();
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await waitForSignInCode(email));
+
+  await expectSignedInAs(page, 'Nora');
 });
 
 test('an uninvited e-mail is refused', async ({ page }) => {

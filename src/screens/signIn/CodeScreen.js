@@ -34,14 +34,19 @@ export function CodeScreen({ route }) {
           isLoading={entry.isVerifying}
           onPress={() => entry.submitCode(code)}
         />
-        <Button
-          label={resendDelaySeconds > 0 ? `Send a new code in ${resendDelaySeconds} s` : 'Send a new code'}
-          variant="text"
-          size="small"
-          disabled={resendDelaySeconds > 0}
-          isLoading={entry.isResending}
-          onPress={entry.resendCode}
-        />
+        {resendDelaySeconds > 0 ? (
+          <Text variant="secondary" color="textMuted" align="center" style={styles.countdown}>
+            You can ask for a new code in {resendDelaySeconds} s
+          </Text>
+        ) : (
+          <Button
+            label="Send a new code"
+            variant="text"
+            size="small"
+            isLoading={entry.isResending}
+            onPress={entry.resendCode}
+          />
+        )}
       </ScreenScrollView>
     </Screen>
   );
@@ -50,4 +55,5 @@ export function CodeScreen({ route }) {
 const styles = StyleSheet.create({
   content: { paddingTop: 4, paddingHorizontal: 24 },
   introduction: { gap: 8, marginBottom: 8 },
+  countdown: { paddingVertical: 12 },
 });

@@ -1,17 +1,20 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
+import { selectHasSessionExpired } from '../../store/session/selectors';
 import { EMAIL_INPUT_PROPS, EMAIL_RULES } from '../../utils/emails';
 import { ProviderButtons } from './components/ProviderButtons';
 import { useEmailEntry } from './hooks/useEmailEntry';
 
 export function SignInScreen({ route }) {
   const { control, isSending, submitEmail, enterCode } = useEmailEntry(route.params?.email);
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
 
   return (
     <Screen hasConnectionBanner={false}>
@@ -21,7 +24,11 @@ export function SignInScreen({ route }) {
           <Text role="heading" variant="display">
             Welcome to Foyer
           </Text>
-          <Text color="textSecondary">Your studio’s conversations, leads and assistant, in your pocket.</Text>
+          <Text color="textSecondary">
+            {hasSessionExpired
+              ? 'You were signed out on this phone. Sign in again to continue.'
+              : 'Your studio’s conversations, leads and assistant, in your pocket.'}
+          </Text>
         </View>
         <FormField
           control={control}

@@ -110,3 +110,38 @@ test('a refused invitation keeps the typed address', async () => {
   expect(screen.getByText("They're already on the team")).toBeOnTheScreen();
   expect(screen.getByDisplayValue(AGENT.email)).toBeOnTheScreen();
 });
+
+test("a late response for the previous studio doesn't show after a switch", async () => {
+  const otherAdmin = { ...ADMIN, id: OTHER_MEMBERSHIP.memberId, studioId: OTHER_MEMBERSHIP.studioId };
+  let resolvePreviousMembers;
+  const previousMembers = new Promise((resolve) => {
+    resolvePreviousMembers = resolve;
+  });
+  const listMembers = jest.fn(() => previousMembers);
+  const { memberships } = SESSION_OF_TWO_STUDIOS;
+  const routes = {
+    'GET /me': {
+      member: ADMIN,
+      studio: STUDIO,
+      memberships,
+      sequence: 100,
+      serverTime: new Date().toISOString(),
+    },
+    'GET /members': listMembers,
+    'POST /auth/studio': ({ data }) => ({
+      token: buildToken(data.studioId === STUDIO.id ? ADMIN : otherAdmin),
+      memberships,
+    }),
+  };
+  await renderApp({ routes });
+  await pressControl('tab', 'Settings');
+  await pressControl('button', 'Switch studio');
+  listMembers.mockResolvedValue(buildPage([otherAdmin]));
+  await pressControl('radio', 'Harbour Yoga');
+
+  resolvePreviousMembers(buildPage([ADMIN, AGENT]));
+  await navigateTo('Team');
+
+  expect(screen.getByText('Ana Costa (you)')).toBeOnTheScreen();
+  expect(screen.queryByText(AGENT.name)).toBeNull();
+});

@@ -5,7 +5,7 @@ import { sessionExpired, sessionStarted, signedOut } from './actions';
 export const sessionSlice = createSlice({
   name: 'session',
   // `pendingSession` is `{token, memberships}` between a sign-in and the choice of a studio.
-  initialState: { isRestored: false, token: null, pendingSession: null },
+  initialState: { isRestored: false, token: null, pendingSession: null, hasExpired: false },
   reducers: {
     sessionRestored(state, { payload: token }) {
       state.isRestored = true;
@@ -25,7 +25,8 @@ export const sessionSlice = createSlice({
         state.token = payload.token;
         state.pendingSession = null;
       })
-      .addMatcher(isAnyOf(sessionExpired, signedOut), (state) => {
+      .addMatcher(isAnyOf(sessionExpired, signedOut), (state, action) => {
+        state.hasExpired = sessionExpired.match(action) && Boolean(state.token ?? state.pendingSession);
         state.token = null;
         state.pendingSession = null;
       }),

@@ -43,8 +43,8 @@ export function SignInLinkHandler({ link, onHandled }) {
     if (!me) {
       if (!isChoosingStudio) navigation.navigate('SignIn', { email }, { pop: true });
     } else if (email === me.member.email) {
-      navigation.navigate('Tabs', { screen: 'Settings' }, { pop: true });
-      if (me.memberships.length > 1) showToast({ message: 'Tap Switch to open another studio' });
+      const hint = me.memberships.length > 1 ? '. Switch studios in Settings.' : '';
+      showToast({ message: `You're already signed in${hint}` });
     } else {
       showToast({ message: `That invitation is for ${email}. Sign out to use it.` });
     }

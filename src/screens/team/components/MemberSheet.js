@@ -18,7 +18,7 @@ function MemberActions({ member, onDone }) {
 
   return (
     <View style={styles.content}>
-      <Text color="textSecondary" selectable style={styles.email}>
+      <Text color="textSecondary" selectable>
         {isInvited ? `${member.email} hasn't signed in yet.` : member.email}
       </Text>
       <RolePicker
@@ -61,4 +61,4 @@ export function MemberSheet({ isOpen, memberId, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 12 }, email: { marginTop: -8, marginBottom: 4 } });
+const styles = StyleSheet.create({ content: { gap: 12 } });

@@ -9,7 +9,7 @@
     <p>Nothing happens? Install Foyer on this phone, then:</p>
   {% else %}
     <h1>Continue on your phone</h1>
-    <p>Foyer is a phone app. Open the same e-mail on your phone and tap its button, or:</p>
+    <p>Foyer is a phone app. Tap the same link on your phone, or:</p>
   {% endif %}
   {% if code %}
     <ol>
