@@ -39,7 +39,7 @@ def https_server(tmp_path_factory):
 
 @pytest.fixture(autouse=True)
 def issuer(https_server, settings):
-    """Configure a provider through discovery alone. Its path is new each time, as social-auth caches by URL."""
+    """Configure a provider by discovery alone. Each test has its own path: social-auth caches by URL."""
     path = f"/{uuid4()}"
     url = https_server.url_for(path)
     endpoints = {f"{name}_endpoint": f"{url}/{name}" for name in ("authorization", "token", "userinfo")}
