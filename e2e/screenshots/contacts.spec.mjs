@@ -1,28 +1,15 @@
 import { getButton, getSheet, openApp, openTab } from '../support/app.mjs';
+import { getField, openContact } from '../support/contacts.mjs';
 import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
-
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-async function openContact(page, name) {
-  await page.getByRole('searchbox').fill(name);
-  await getButton(page, new RegExp(`^${name}`)).click();
-  await getButton(page, 'Open conversation').waitFor();
-}
 
 defineScreenshots('contacts', async ({ page, themeName, capture }) => {
   const studio = await createStudio({ seed: 'busy' });
   await openApp(page, studio.admin, { themeName });
   await openTab(page, 'Leads');
-  await getButton(page, /^Stage of Tomás/)
-    .first()
-    .waitFor();
+  await getButton(page, /^Stage of Tomás Ferreira/).waitFor();
   await capture('leads');
-  await getButton(page, /^Stage of Tomás/)
-    .first()
-    .click();
+  await getButton(page, /^Stage of Tomás Ferreira/).click();
   await capture('leads-stage-menu');
   await getSheet(page, 'Move').getByRole('radio', { name: 'Trial Booked' }).click();
   await page.getByRole('radio', { name: /^Trial Booked, / }).click();

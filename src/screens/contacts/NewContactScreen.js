@@ -23,6 +23,7 @@ function SourceField({ control }) {
           <Chip
             key={source}
             label={label}
+            size="small"
             isSelected={source === field.value}
             onPress={() => field.onChange(source)}
           />

@@ -22,7 +22,7 @@ function CustomFieldCard({ control, index, setFocus, onRemove }) {
         name={`${path}.name`}
         rules={{ validate: (name, { customFields }) => validateFieldName(customFields, index) }}
         label="Field name"
-        placeholder="Goal"
+        placeholder="e.g. Goal"
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="next"
         submitBehavior="submit"
@@ -33,7 +33,7 @@ function CustomFieldCard({ control, index, setFocus, onRemove }) {
         name={`${path}.value`}
         rules={{ validate: (value, { customFields }) => validateFieldValue(customFields[index]) }}
         label="Value"
-        placeholder="Back strength"
+        placeholder="e.g. Back strength"
         maxLength={MAX_VALUE_LENGTH}
       />
       <IconButton

@@ -1,11 +1,16 @@
 import { useSelector } from 'react-redux';
 
-import { selectConversation } from '../../../store/conversations/selectors';
+import { selectConversation, selectServerEntities } from '../../../store/conversations/selectors';
 import { selectTagsById } from '../../../store/directory/selectors';
 
-/** The tags of the lead's conversation. Every change of tags reaches the store, so its entity comes first. */
+/** Every change of tags reaches the store's entity. A copy from the offline cache can be older than `lead`. */
+function selectTagIds(state, lead) {
+  const isLive = lead.conversationId in selectServerEntities(state);
+  return ((isLive && selectConversation(state, lead.conversationId)) || lead).tagIds;
+}
+
 export function useLeadTags(lead) {
   const tagsById = useSelector(selectTagsById);
-  const tagIds = useSelector((state) => (selectConversation(state, lead.conversationId) ?? lead).tagIds);
+  const tagIds = useSelector((state) => selectTagIds(state, lead));
   return tagIds.map((id) => tagsById[id]).filter(Boolean);
 }
