@@ -97,8 +97,8 @@ test('a walk-in with a national number receives a template as the first message'
   await getButton(page, 'Save').click();
   await getButton(page, 'Open conversation').click();
   await getButton(page, 'Window closed – send template').click();
-  await page.getByRole('dialog').getByText('Welcome').click();
-  await getButton(page.getByRole('dialog'), /^Send/).click();
+  await getButton(getSheet(page, 'Send a template'), 'Welcome').click();
+  await getButton(page, 'Send template').click();
 
   await expect
     .poll(customer.listReceivedMessages)

@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Case, Func, Value, When
@@ -18,6 +19,13 @@ class FoldText(Func):
 
     function = "fold_search_text"
     output_field = models.TextField()
+
+
+class ShortSubstrings(Func):
+    """Every substring of one or two characters. Migration 0005 defines the SQL function."""
+
+    function = "list_short_substrings"
+    output_field = ArrayField(models.TextField())
 
 
 class Contact(StudioModel):
@@ -56,6 +64,7 @@ class Contact(StudioModel):
             GinIndex(
                 fields=["search_text"], opclasses=["gin_trgm_ops"], fastupdate=False, name="contact_search"
             ),
+            GinIndex(ShortSubstrings("search_text"), fastupdate=False, name="contact_short_search"),
         ]
 
 

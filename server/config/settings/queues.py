@@ -16,7 +16,11 @@ CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         # redis-py's default read timeout would close an idle subscription.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, **_redis_timeouts, "socket_timeout": None, "socket_keepalive": True}]},
+        "CONFIG": {
+            "hosts": [
+                {"address": REDIS_URL, **_redis_timeouts, "socket_timeout": None, "socket_keepalive": True}
+            ]
+        },
     }
 }
 

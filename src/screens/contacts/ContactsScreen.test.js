@@ -70,7 +70,8 @@ test('a stage move shows before the response, and is reverted when the request f
   await renderApp({ routes });
   await pressControl('tab', 'Leads');
   await pressControl('button', /^Stage of Maya/);
-  await pressControl('radio', /^Converted$/);
+  fireEvent.press(screen.getByLabelText('Converted'));
+  await advanceTime();
   expect(screen.getByText('100% converted')).toBeOnTheScreen();
   expect(screen.getByText('No new leads')).toBeOnTheScreen();
 

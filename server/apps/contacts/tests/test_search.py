@@ -36,6 +36,8 @@ def list_names(api, **query):
         ("100% Pilates", "%"),
         ("first_last", "_"),
         ("24/7 Gym", "24/7"),
+        ("Émile Petit", "ÉM p"),
+        ("Anna Weiß", "iß"),
         ("back\\slash", "\\"),
     ],
 )
