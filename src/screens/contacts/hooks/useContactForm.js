@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -31,6 +32,7 @@ export function useContactForm({ defaultValues, saveChanges, onSaved }) {
     defaultValues: initialValues,
     mode: 'onTouched',
   });
+  const navigation = useNavigation();
   const leaveScreen = useDiscardGuard(formState.isDirty);
   const showError = useErrorToast();
 
@@ -39,6 +41,8 @@ export function useContactForm({ defaultValues, saveChanges, onSaved }) {
     if (Object.keys(changes).length === 0) return leaveScreen();
     const { data: contact, error } = await saveChanges(changes, values);
     if (error) return showFailure(error);
+    // The member may have left during the request, and going back would then close another screen.
+    if (!navigation.isFocused()) return;
     leaveScreen();
     onSaved(contact);
   });
