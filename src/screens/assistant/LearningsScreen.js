@@ -41,7 +41,6 @@ export function LearningsScreen() {
         style={styles.tabs}
       />
       <LearningList
-        key={status}
         status={status}
         onEdit={(learning) => openSheet('edit', learning)}
         onTeach={openTeachSheet}

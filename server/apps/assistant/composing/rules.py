@@ -4,7 +4,7 @@ from apps.accounts.models import Studio
 from apps.assistant.composing.types import Decision, NoReply, PaymentLinkReply, Prompt, TextReply
 from apps.assistant.knowledge import intents
 from apps.assistant.knowledge.catalogue import CatalogueMatch, match_catalogue
-from apps.assistant.knowledge.matching import find_identical_question, match_learning
+from apps.assistant.knowledge.matching import match_learning
 from apps.assistant.knowledge.search import list_classes, search_learnings
 from apps.assistant.knowledge.terms import extract_terms, normalize_text
 from apps.assistant.knowledge.vocabulary import INSTRUCTION_WORDS
@@ -36,15 +36,15 @@ def extract_instruction_topic(instruction: str) -> str:
 def answer_from_knowledge(studio: Studio, text: str) -> Decision:
     if len(text) > MAX_QUESTION_LENGTH:
         return UNKNOWN_ANSWER
-    learnings = search_learnings(studio.id, text)
     match = match_catalogue(text, list_classes(studio.id))
-    # A learning with the very same question is how a studio overrides the link.
-    learning = find_identical_question(text, learnings)
-    if not learning and match and match.is_booking and len(match.classes) == 1:
-        return PaymentLinkReply(match.classes[0])
-    if learning := learning or match_learning(text, learnings):
+    # A learning overrides the catalogue only if it asks the same thing, not if it merely names the class.
+    if learning := match_learning(text, search_learnings(studio.id, text), is_strict=match is not None):
         return TextReply(learning.answer, learning=learning)
-    return describe_classes(studio, match) if match else UNKNOWN_ANSWER
+    if match is None:
+        return UNKNOWN_ANSWER
+    if match.is_booking and len(match.classes) == 1:
+        return PaymentLinkReply(match.classes[0])
+    return describe_classes(studio, match)
 
 
 def describe_classes(studio: Studio, match: CatalogueMatch) -> Decision:

@@ -53,15 +53,19 @@ def get_synonym_terms() -> dict[str, str]:
     return {stem: SYNONYM_WORDS[word][0] for word, stem in stem_words(SYNONYM_WORDS).items()}
 
 
-def extract_terms(texts: list[str]) -> list[Terms]:
-    """Return the terms of each of `texts`, in one query."""
-    word_lists = [set(split_words(text)) - vocabulary.FILLER_WORDS for text in texts]
-    stems = stem_words(word for words in word_lists for word in words)
+def extract_term_lists(texts: list[str]) -> list[list[str]]:
+    """Return the terms of each of `texts` in their order, in one query."""
+    word_lists = [split_words(text) for text in texts]
+    stems = stem_words({word for words in word_lists for word in words} - vocabulary.FILLER_WORDS)
     synonym_terms = get_synonym_terms()
     return [
-        frozenset(synonym_terms.get(stems[word], stems[word]) for word in words if word in stems)
+        [synonym_terms.get(stems[word], stems[word]) for word in words if word in stems]
         for words in word_lists
     ]
+
+
+def extract_terms(texts: list[str]) -> list[Terms]:
+    return [frozenset(terms) for terms in extract_term_lists(texts)]
 
 
 @cache

@@ -107,3 +107,16 @@ def test_negated_instruction_sends_nothing(studio):
     create_class(studio)
 
     assert compose_for_text(studio, "Hi", instruction="don't offer the trial") == UNKNOWN_ANSWER
+
+
+def test_only_learning_about_a_subject_does_not_answer_another_question_about_it(studio):
+    create_learning(studio, "How do I cancel my membership?", "By e-mail.")
+
+    assert compose_for_text(studio, "Do you have memberships?") == UNKNOWN_ANSWER
+
+
+def test_learning_that_only_names_a_class_does_not_override_its_offer(studio):
+    offer = create_class(studio)
+    create_learning(studio, "Is the trial refundable?", "No.")
+
+    assert compose_for_text(studio, "Hi", instruction="offer the trial").offered_class_id == offer.id

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -8,8 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useListLearningsInfiniteQuery } from '../../../api/learningsApi';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { PagingFooter } from '../../../components/PagingFooter';
+import { PagedList } from '../../../components/PagedList';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { radius, SCREEN_PADDING } from '../../../theme';
@@ -56,42 +54,26 @@ function LearningSkeleton() {
 export function LearningList({ status, onEdit, onTeach }) {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useListLearningsInfiniteQuery(status);
-
-  if (!data && error && !isFetching)
-    return <ErrorState title="Couldn't load learnings" error={error} onRetry={refetch} />;
-  if (!data) return <LearningSkeleton />;
-
-  const learnings = data.pages.flatMap((page) => page.results);
-  if (learnings.length === 0 && !hasNextPage) {
-    return (
-      <EmptyState
-        {...EMPTY_STATES[status]}
-        actionLabel="Teach the assistant"
-        onAction={status === 'rejected' ? undefined : onTeach}
-        isActionDisabled={!isOnline}
-      />
-    );
-  }
+  const query = useListLearningsInfiniteQuery(status);
   return (
-    <FlashList
-      data={learnings}
-      keyExtractor={({ id }) => id}
+    <PagedList
+      query={query}
+      listKey={status}
+      skeleton={<LearningSkeleton />}
+      emptyState={
+        <EmptyState
+          {...EMPTY_STATES[status]}
+          actionLabel="Teach the assistant"
+          onAction={status === 'rejected' ? undefined : onTeach}
+          isActionDisabled={!isOnline}
+        />
+      }
+      errorTitle="Couldn't load learnings"
       renderItem={({ item }) => <LearningCard learning={item} onEdit={onEdit} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => hasNextPage && fetchNextPage()}
       contentContainerStyle={{
         paddingHorizontal: SCREEN_PADDING,
         paddingBottom: insets.bottom + BOTTOM_PADDING,
       }}
-      ListFooterComponent={
-        <PagingFooter
-          hasMore={hasNextPage}
-          hasFailed={Boolean(error) && !isFetching}
-          onRetry={() => fetchNextPage()}
-        />
-      }
     />
   );
 }

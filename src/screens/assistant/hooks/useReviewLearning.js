@@ -6,7 +6,7 @@ const ACTIONS_BY_STATUS = { pending: 'reopen', approved: 'approve', rejected: 'r
 
 function describeReview(previousStatus, status) {
   if (status === 'rejected') return previousStatus === 'approved' ? 'Withdrawn' : 'Rejected';
-  return previousStatus === 'approved' ? 'Saved' : 'Approved. The assistant knows this now.';
+  return previousStatus === 'approved' ? 'Saved' : 'Approved and in use';
 }
 
 /**
