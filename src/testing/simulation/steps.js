@@ -54,7 +54,7 @@ const SERVER_STEPS = {
     run.studio.receiveMessage(chooseConversationId(run, choose), `inbound ${run.studio.sequence}`);
   },
   receiveLateMessage(run, choose) {
-    const ageMs = choose([1, 30, 90, 110, 125, 500]) * MINUTE_MS;
+    const ageMs = choose([1, 60, 125, 152, 500]) * MINUTE_MS;
     run.studio.receiveMessage(chooseConversationId(run, choose), `late ${run.studio.sequence}`, { ageMs });
   },
   createConversation({ studio }, choose) {
@@ -84,6 +84,7 @@ const MEMBER_STEPS = {
     dispatch(timelineOpened(choose(ids)));
   },
   closeConversation: withOpenConversation((run, id) => run.dispatch(timelineClosed(id))),
+  reopenFirstConversation: ({ dispatch, firstId }) => dispatch(timelineOpened(firstId)),
   loadOlderPage: withOpenConversation((run, id) => run.dispatch(olderPageRequested({ conversationId: id }))),
   updateOptimistically(run, choose) {
     const ids = new Set([chooseConversationId(run, choose), chooseConversationId(run, choose)]);
