@@ -19,9 +19,10 @@ defineScreenshots('payment links', async ({ page, themeName, capture }) => {
   await sheet.getByRole('radio', { name: 'Custom amount' }).click();
   await capture('payment-link-custom');
   await fillCustomAmount(sheet, '1,250', '');
-  await getButton(sheet, 'Send link').click();
+  await page.keyboard.press('Tab');
   await capture('payment-link-invalid');
   await fillCustomAmount(sheet, '1250', 'Private group class for six, ten Friday mornings');
+  await capture('payment-link-preview');
   (await holdRequests(page, /^\/payments\/links/))();
   await getButton(sheet, /^Send link/).click();
   await getButton(sheet, /^Retry link/).waitFor();

@@ -10,11 +10,13 @@ import { selectMe } from '../../../store/directory/selectors';
 import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, SCREEN_PADDING } from '../../../theme';
 import { getFirstName } from '../../../utils/names';
 import { getGreeting } from '../greeting';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 
 export function HomeHeader() {
   const navigation = useNavigation();
   const me = useSelector(selectMe);
   const greeting = useServerTime(getGreeting);
+  const isNarrow = useIsNarrow();
   const name = me?.member.name ?? '';
 
   return (
@@ -30,7 +32,7 @@ export function HomeHeader() {
         </Text>
         <Text
           role="heading"
-          variant="largeTitle"
+          variant={isNarrow ? 'title' : 'largeTitle'}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >

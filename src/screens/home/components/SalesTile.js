@@ -6,12 +6,14 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { MAX_COMPACT_FONT_SCALE, radius, useTheme } from '../../../theme';
 import { formatAmount } from '../../../utils/money';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { DailyBars } from './DailyBars';
 
 export const SALES_TILE_HEIGHT = 130;
 
 export function SalesTile({ metrics, studio }) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const total = formatAmount(metrics.assistantSalesMinor, studio);
   return (
     <LinearGradient
@@ -33,7 +35,11 @@ export function SalesTile({ metrics, studio }) {
             Assistant sales
           </Text>
         </View>
-        <Text variant="display" color="onBrand" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text
+          variant={isNarrow ? 'largeTitle' : 'display'}
+          color="onBrand"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {total}
         </Text>
         <Text variant="secondary" color="onBrand">

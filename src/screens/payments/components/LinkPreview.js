@@ -20,7 +20,7 @@ export function LinkPreview({ conversation, terms, studio }) {
         {terms ? formatAmount(terms.amountMinor, studio) : <Text color="textSecondary">amount</Text>}
         {`\nPay here by ${deadline}: `}
         <Text color="primary" style={styles.link}>
-          your link
+          your&nbsp;link
         </Text>
       </Text>
     </MessagePreview>
