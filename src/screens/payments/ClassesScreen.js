@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux';
 import { useListClassesQuery } from '../../api/paymentsApi';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { ManagedListScreen } from '../../components/ManagedListScreen';
 import { Text } from '../../components/Text';
 import { selectStudio } from '../../store/directory/selectors';
 import { formatAmount } from '../../utils/money';
-import { ManagedListScreen } from '../replyTools/components/ManagedListScreen';
 import { ClassForm } from './components/ClassForm';
 
 export function ClassesScreen() {

@@ -3,7 +3,7 @@ import SquareSlash from 'lucide-react-native/icons/square-slash';
 import { useListQuickRepliesQuery } from '../../api/replyToolsApi';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { ManagedListScreen } from './components/ManagedListScreen';
+import { ManagedListScreen } from '../../components/ManagedListScreen';
 import { QuickReplyForm } from './components/QuickReplyForm';
 
 export function QuickRepliesScreen() {

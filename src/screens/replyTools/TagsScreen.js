@@ -2,8 +2,8 @@ import TagIcon from 'lucide-react-native/icons/tag';
 
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { ManagedListScreen } from '../../components/ManagedListScreen';
 import { TAG_TONES } from '../../theme';
-import { ManagedListScreen } from './components/ManagedListScreen';
 import { TagForm } from './components/TagForm';
 import { useTags } from './hooks/useTags';
 

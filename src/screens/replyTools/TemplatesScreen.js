@@ -1,7 +1,7 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 
 import { useListTemplatesQuery } from '../../api/replyToolsApi';
-import { ManagedListScreen } from './components/ManagedListScreen';
+import { ManagedListScreen } from '../../components/ManagedListScreen';
 import { TemplateCard } from './components/TemplateCard';
 import { TemplateForm } from './components/TemplateForm';
 

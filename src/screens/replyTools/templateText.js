@@ -1,4 +1,4 @@
-import { getLengthError } from './validation';
+import { getLengthError } from '../../utils/textValidation';
 
 export const MAX_TEMPLATE_LENGTH = 1024;
 const MAX_VARIABLE_COUNT = 10;

@@ -2,10 +2,10 @@ import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useCreateNoteMutation } from '../../../api/notesApi';
+import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
 import { useServices } from '../../../services/ServicesContext';
-import { SheetForm } from '../../replyTools/components/SheetForm';
-import { buildTextRules } from '../../replyTools/validation';
+import { buildTextRules } from '../../../utils/textValidation';
 
 const BODY_RULES = buildTextRules('Write the note.', 2000);
 

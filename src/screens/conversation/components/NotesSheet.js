@@ -5,13 +5,13 @@ import { useSelector } from 'react-redux';
 
 import { useDeleteNoteMutation } from '../../../api/notesApi';
 import { IconButton } from '../../../components/IconButton';
+import { QueryContent } from '../../../components/QueryContent';
 import { Sheet } from '../../../components/Sheet';
+import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { selectMemberId } from '../../../store/session/selectors';
 import { formatDay, formatTime } from '../../../utils/dates';
-import { QueryContent } from '../../replyTools/components/QueryContent';
-import { useConfirmedDelete } from '../../replyTools/hooks/useConfirmedDelete';
 import { useNotes } from '../hooks/useNotes';
 import { NoteCard } from './NoteCard';
 import { NoteForm } from './NoteForm';

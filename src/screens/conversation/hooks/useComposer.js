@@ -4,7 +4,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectDraftText } from '../../../store/drafts/selectors';
 import { sendMessage, setDraftText } from '../../../store/drafts/thunks';
 import { playActionHaptic } from '../../../utils/haptics';
-import { getLengthError, MAX_TEXT_LENGTH } from '../../replyTools/validation';
+import { getLengthError, MAX_TEXT_LENGTH } from '../../../utils/textValidation';
 import { useTypingReport } from './useTypingReport';
 
 export function useComposer({ conversationId, onWindowClosed }) {

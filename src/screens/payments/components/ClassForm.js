@@ -2,12 +2,12 @@ import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
 import { useDeleteClassMutation, useSaveClassMutation } from '../../../api/paymentsApi';
+import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
+import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
 import { selectStudio } from '../../../store/directory/selectors';
 import { formatAmountInput, parseAmount } from '../../../utils/money';
-import { SheetForm } from '../../replyTools/components/SheetForm';
-import { useConfirmedDelete } from '../../replyTools/hooks/useConfirmedDelete';
-import { buildTextRules } from '../../replyTools/validation';
+import { buildTextRules } from '../../../utils/textValidation';
 import { AmountField } from './AmountField';
 
 const TITLE_RULES = buildTextRules('Give the class a name.', 100);

@@ -2,11 +2,11 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
+import { QueryContent } from '../../../components/QueryContent';
 import { SheetRow } from '../../../components/SheetRow';
 import { Text } from '../../../components/Text';
 import { createThemedStyles, radius } from '../../../theme';
 import { formatAmount } from '../../../utils/money';
-import { QueryContent } from '../../replyTools/components/QueryContent';
 
 function ClassOption({ title, price, isChecked, onPress }) {
   const styles = useStyles();

@@ -9,7 +9,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsBefore } from '../../../hooks/useServerTime';
 import { formatAmount } from '../../../utils/money';
 import { getWindowEnd } from '../../../utils/replyWindow';
-import { buildTextRules } from '../../replyTools/validation';
+import { buildTextRules } from '../../../utils/textValidation';
 import { useLinkForm } from '../hooks/useLinkForm';
 import { useSendLink } from '../hooks/useSendLink';
 import { AmountField } from './AmountField';

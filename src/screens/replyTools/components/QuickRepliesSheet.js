@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useListQuickRepliesQuery } from '../../../api/replyToolsApi';
+import { QueryContent } from '../../../components/QueryContent';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { Text } from '../../../components/Text';
 import { filterQuickReplies } from '../quickReplySearch';
 import { EditablePicker, EditableRow } from './EditablePicker';
-import { QueryContent } from './QueryContent';
 import { QuickReplyForm } from './QuickReplyForm';
 
 const EMPTY_STATE = {

@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 
 import { useDeleteQuickReplyMutation, useSaveQuickReplyMutation } from '../../../api/replyToolsApi';
+import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
-import { useConfirmedDelete } from '../hooks/useConfirmedDelete';
-import { buildTextRules, MAX_TEXT_LENGTH } from '../validation';
-import { SheetForm } from './SheetForm';
+import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
+import { buildTextRules, MAX_TEXT_LENGTH } from '../../../utils/textValidation';
 
 const { validate: validateShortcut } = buildTextRules('Choose a short word to find it by.', 30);
 const SHORTCUT_RULES = { validate: (text) => validateShortcut(text.replace(/^[\s/]+/, '')) };

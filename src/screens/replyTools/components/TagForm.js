@@ -2,10 +2,10 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useDeleteTagMutation, useSaveTagMutation } from '../../../api/replyToolsApi';
 import { TagBadge } from '../../../components/Badge';
+import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
-import { useConfirmedDelete } from '../hooks/useConfirmedDelete';
-import { buildTextRules } from '../validation';
-import { SheetForm } from './SheetForm';
+import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
+import { buildTextRules } from '../../../utils/textValidation';
 import { TagColorField } from './TagColorField';
 
 const NAME_RULES = buildTextRules('Give the tag a name.', 30);

@@ -10,9 +10,9 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createThemedStyles, radius } from '../../../theme';
-import { useConfirmedDelete } from '../hooks/useConfirmedDelete';
 import { TemplateText } from './TemplateText';
 
 const STATUS_BADGES = {

@@ -2,16 +2,16 @@ import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
-import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { MessagePreview } from '../../../components/MessagePreview';
+import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
 import { sendMessage } from '../../../store/drafts/thunks';
 import { playActionHaptic } from '../../../utils/haptics';
 import { getFirstName } from '../../../utils/names';
+import { getLengthError } from '../../../utils/textValidation';
 import { fillTemplate, getVariableContext, MAX_TEMPLATE_LENGTH, normalizeVariable } from '../templateText';
-import { getLengthError } from '../validation';
-import { SheetForm } from './SheetForm';
+import { FieldAction } from './FieldAction';
 import { TemplateText } from './TemplateText';
 
 const VARIABLE_RULES = { validate: (value) => normalizeVariable(value) !== '' || 'Fill this in.' };
@@ -38,12 +38,9 @@ export function TemplateFillForm({ template, conversation, onSent, onBack }) {
   }
 
   const nameButton = firstName !== '' && (
-    <Button
+    <FieldAction
       label="Use first name"
-      variant="text"
-      size="small"
       onPress={() => form.setValue('variables.0', firstName, { shouldDirty: true, shouldValidate: true })}
-      style={{ marginVertical: -12 }}
     />
   );
 

@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useForm } from 'react-hook-form';
 
 import { useCreateTemplateMutation } from '../../../api/replyToolsApi';
-import { Button } from '../../../components/Button';
+import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
 import { useToast } from '../../../components/ToastProvider';
+import { buildTextRules } from '../../../utils/textValidation';
 import { appendVariable, getTemplateTextError, parseLanguageCode } from '../templateText';
-import { buildTextRules } from '../validation';
-import { SheetForm } from './SheetForm';
+import { FieldAction } from './FieldAction';
 
 const NAME_RULES = buildTextRules('Give the template a name.', 64);
 const LANGUAGE_RULES = {
@@ -38,16 +38,7 @@ export function TemplateForm({ item, onSaved }) {
     form.setFocus('bodyText');
   }
 
-  const addButton = (
-    <Button
-      label="Add variable"
-      icon={Plus}
-      variant="text"
-      size="small"
-      onPress={addVariable}
-      style={{ marginVertical: -12 }}
-    />
-  );
+  const addButton = <FieldAction label="Add variable" icon={Plus} onPress={addVariable} />;
 
   return (
     <SheetForm

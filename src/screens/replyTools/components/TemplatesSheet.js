@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux';
 
 import { useListTemplatesQuery } from '../../../api/replyToolsApi';
 import { Badge } from '../../../components/Badge';
+import { QueryContent } from '../../../components/QueryContent';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { selectIsAdmin } from '../../../store/directory/selectors';
-import { QueryContent } from './QueryContent';
 import { TemplateFillForm } from './TemplateFillForm';
 
 function TemplatePicker({ conversation, onManage, onSent }) {

@@ -1,10 +1,10 @@
 import TagIcon from 'lucide-react-native/icons/tag';
 
+import { QueryContent } from '../../../components/QueryContent';
 import { Sheet } from '../../../components/Sheet';
 import { OptionRow } from '../../../components/SheetRow';
 import { TAG_TONES } from '../../../theme';
 import { EditablePicker, EditableRow } from '../../replyTools/components/EditablePicker';
-import { QueryContent } from '../../replyTools/components/QueryContent';
 import { TagForm } from '../../replyTools/components/TagForm';
 import { useTags } from '../../replyTools/hooks/useTags';
 import { useTriageActions } from '../hooks/useTriageActions';

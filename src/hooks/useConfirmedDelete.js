@@ -1,6 +1,6 @@
-import { useConfirm } from '../../../components/ConfirmProvider';
-import { useToast } from '../../../components/ToastProvider';
-import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useConfirm } from '../components/ConfirmProvider';
+import { useToast } from '../components/ToastProvider';
+import { useErrorToast } from './useErrorToast';
 
 /** Returns `confirmDelete({title, message, sendRequest, onDeleted?})`. `sendRequest` triggers a mutation. */
 export function useConfirmedDelete() {

@@ -1,6 +1,6 @@
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { SkeletonRows } from '../../../components/Skeleton';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { SkeletonRows } from './Skeleton';
 
 /**
  * The loading, failed and empty states of a list query. `items` is undefined until it has loaded;

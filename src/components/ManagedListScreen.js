@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { IconButton } from '../../../components/IconButton';
-import { Screen, ScreenScrollView, StackHeader } from '../../../components/Screen';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { IconButton } from './IconButton';
 import { QueryContent } from './QueryContent';
+import { Screen, ScreenScrollView, StackHeader } from './Screen';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 /**
  * An admin's list, with a sheet to create or edit an item. `noun` names one item, and `description` says what

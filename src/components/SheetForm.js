@@ -1,12 +1,12 @@
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
-import { Button } from '../../../components/Button';
-import { DISCARD_CONFIRMATION, useConfirm } from '../../../components/ConfirmProvider';
-import { InlineError } from '../../../components/InlineError';
-import { useSheetDiscardGuard } from '../../../components/SheetContext';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getErrorMessage } from '../api/errorMessages';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { Button } from './Button';
+import { DISCARD_CONFIRMATION, useConfirm } from './ConfirmProvider';
+import { InlineError } from './InlineError';
+import { useSheetDiscardGuard } from './SheetContext';
 
 /**
  * The fields of a react-hook-form `form` in a sheet, with its buttons. When `onSubmit(values)` rejects with an
