@@ -30,7 +30,7 @@ export function listServerCommands(config, uvicornOptions = '') {
   return [
     {
       name: 'server',
-      command: `uvicorn config.asgi:application ${address} --lifespan off --log-level warning ${uvicornOptions}`,
+      command: `uvicorn config.asgi:application ${address} --lifespan off --ws-per-message-deflate false --ws-max-size 4096 --log-level warning ${uvicornOptions}`,
     },
     {
       name: 'worker',
