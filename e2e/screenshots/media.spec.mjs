@@ -1,5 +1,12 @@
 import { getButton, getSheet, openConversation, openInbox } from '../support/app.mjs';
-import { chooseFile, FILES, holdUploads, sendCustomerFile, sendFile } from '../support/media.mjs';
+import {
+  chooseFile,
+  FILES,
+  holdUploads,
+  sendCustomerFile,
+  sendFile,
+  writePaddedFile,
+} from '../support/media.mjs';
 import { defineScreenshots } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
 
@@ -19,7 +26,7 @@ defineScreenshots('media sending', async ({ page, themeName, capture }) => {
   const sheet = getSheet(page, 'Attach');
   await getButton(page, 'Attach').click();
   await capture('attach');
-  await chooseFile(page, 'Library', FILES.oversizedVideo);
+  await chooseFile(page, 'Library', writePaddedFile(FILES.video, 17_000_000));
   await sheet.getByRole('alert').waitFor();
   await capture('attach-too-large');
   // An empty list denies every permission.

@@ -1,4 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { test } from '@playwright/test';
 
 import { getButton, getSheet } from './app.mjs';
 import { urls } from './stack.mjs';
@@ -15,8 +17,14 @@ export const FILES = {
   pdf: loadFile('Waiver.pdf', 'application/pdf'),
   voiceNote: loadFile('Voice.ogg', 'audio/ogg'),
   unplayableVoiceNote: { name: 'Voice.amr', mimeType: 'audio/amr', buffer: Buffer.from('#!AMR\n') },
-  oversizedVideo: { name: 'Class.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(17_000_000) },
 };
+
+/** Returns the path of a copy padded to `sizeBytes`. Playwright takes seconds to hand over a large buffer. */
+export function writePaddedFile({ name, buffer }, sizeBytes) {
+  const filePath = test.info().outputPath(name);
+  writeFileSync(filePath, Buffer.concat([buffer], sizeBytes));
+  return filePath;
+}
 
 /** In the open Attach sheet, chooses `file` from the source named `sourceLabel`. */
 export async function chooseFile(page, sourceLabel, file) {

@@ -10,7 +10,14 @@ import {
   sendReply,
 } from '../support/app.mjs';
 import { test as baseTest, expect } from '../support/fixtures.mjs';
-import { chooseFile, FILES, holdUploads, sendCustomerFile, sendFile } from '../support/media.mjs';
+import {
+  chooseFile,
+  FILES,
+  holdUploads,
+  sendCustomerFile,
+  sendFile,
+  writePaddedFile,
+} from '../support/media.mjs';
 import { createStudio } from '../support/studio.mjs';
 
 const test = baseTest.extend({
@@ -95,9 +102,7 @@ test('a PDF travels both ways with its name and content', async ({ page, custome
 });
 
 test('a 9 MB rotated photo is sent as an upright JPEG under 5 MB', async ({ page, studio, customer }) => {
-  const buffer = Buffer.concat([FILES.rotatedPhoto.buffer], 9_000_000);
-
-  await sendFile(page, 'Library', { ...FILES.rotatedPhoto, buffer });
+  await sendFile(page, 'Library', writePaddedFile(FILES.rotatedPhoto, 9_000_000));
 
   await expect(getButton(page, 'Open photo')).toBeVisible();
   const { id } = await customer.getConversation();
@@ -109,7 +114,7 @@ test('a 9 MB rotated photo is sent as an upright JPEG under 5 MB', async ({ page
 test('a video past 16 MB is refused with the limit', async ({ page }) => {
   await getButton(page, 'Attach').click();
 
-  await chooseFile(page, 'Library', FILES.oversizedVideo);
+  await chooseFile(page, 'Library', writePaddedFile(FILES.video, 17_000_000));
 
   await expect(getSheet(page, 'Attach').getByRole('alert')).toHaveText(
     'This video is 17 MB. The limit is 16 MB.',
