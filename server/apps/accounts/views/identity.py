@@ -1,6 +1,7 @@
 """Sign-in through an identity provider. docs/accounts.md describes the flow."""
 
 import logging
+from typing import cast
 from urllib.parse import parse_qs, urlencode, urlsplit
 
 from django.conf import settings
@@ -16,6 +17,7 @@ from social_core.exceptions import AuthCanceled, SocialAuthBaseException
 from social_django.utils import load_backend, load_strategy
 
 from apps.accounts.identity_providers import ConfiguredProvider
+from apps.accounts.models import User
 from apps.accounts.serializers import (
     AuthorizationRequestSerializer,
     IdentityProviderSerializer,
@@ -90,7 +92,7 @@ def complete_authorization(request: HttpRequest, provider_id: str) -> HttpRespon
     if app_request is None:
         return render_failure_page(request, detail="state matches no sign-in that this browser started.")
     try:
-        user = provider.complete()
+        user = cast(User, provider.complete())
     except AuthCanceled:
         return redirect_to_app(app_request, error="access_denied")
     except SocialAuthBaseException as error:
