@@ -66,7 +66,7 @@ def filter_conversations(
     return (
         Conversation.for_studio(member.studio_id)
         .filter(condition, archived=archived)
-        .annotate(contact_name=F("contact__name"), contact_phone=F("contact__phone"))
+        .annotate(contact_name=F("contact__name"), contact_phone=F("contact__phone"))  # type: ignore[no-redef]
         .values_list(*ROW_FIELDS, named=True)
     )
 

@@ -33,7 +33,11 @@ def build_field_readers(
 ) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
     """Return each field's name, the function that reads its value, and the function that formats it."""
     return [
-        (name, attrgetter(field.source) if field.source != "*" else lambda row: row, field.to_representation)
+        (
+            name,
+            attrgetter(str(field.source)) if field.source != "*" else lambda row: row,
+            field.to_representation,
+        )
         for name, field in serializer_class().fields.items()
     ]
 

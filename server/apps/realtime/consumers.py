@@ -48,36 +48,40 @@ class StudioConsumer(AsyncWebsocketConsumer):
     async def connect(self) -> None:
         # A client can read a close code only on an accepted socket.
         await self.accept()
-        self.member = await self.authenticate_token()
+        self.token = parse_qs(self.scope["query_string"].decode(errors="replace")).get("token", ["missing"])[
+            0
+        ]
+        self.member = await database_sync_to_async(authenticate_token)(self.token)
         if self.member is None:
+            await self.close_unauthorized()
             return
         await self.channel_layer.group_add(get_group_name(self.member.studio_id), self.channel_name)
-        self.heartbeat_task = asyncio.create_task(self.send_heartbeats(self.member.studio_id))
+        self.heartbeat_task = asyncio.create_task(self.send_heartbeats())
 
     async def leave_group(self) -> None:
         member, self.member = self.member, None
         if member:
             await self.channel_layer.group_discard(get_group_name(member.studio_id), self.channel_name)
 
-    async def authenticate_token(self) -> Member | None:
-        """Return the token's member, or close the socket with 4401."""
-        query = parse_qs(self.scope["query_string"].decode(errors="replace"))
-        claims = decode_token(query.get("token", ["missing"])[0])
-        member = await database_sync_to_async(find_member)(claims) if claims else None
-        if member is None:
-            await self.leave_group()
-            await self.close(UNAUTHORIZED_CLOSE_CODE)
-        return member
+    async def close_unauthorized(self) -> None:
+        await self.leave_group()
+        await self.close(UNAUTHORIZED_CLOSE_CODE)
 
-    async def send_heartbeats(self, studio_id: UUID) -> None:
+    async def send_heartbeat(self) -> None:
         """Report the committed sequence. The token is verified each time, as Redis may lose a revocation."""
+        sequence = await read_sequence(self.token)
+        if sequence is None:
+            await self.close_unauthorized()
+        else:
+            await self.send(json.dumps({"type": "heartbeat", "sequence": sequence}))
+
+    async def send_heartbeats(self) -> None:
         try:
-            while await self.authenticate_token():
-                sequence = await database_sync_to_async(get_committed_sequence)(studio_id)
-                await self.send(json.dumps({"type": "heartbeat", "sequence": sequence}))
+            while self.member:
+                await self.send_heartbeat()
                 await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
         except Exception as error:
-            logger.warning("A heartbeat for studio_id=%s failed: %r", studio_id, error)
+            logger.warning("A heartbeat failed: %r", error)
             with suppress(OSError, RuntimeError):
                 await self.close(SERVER_ERROR_CLOSE_CODE)
 
@@ -98,7 +102,19 @@ class StudioConsumer(AsyncWebsocketConsumer):
 
     async def verify_access(self, event: dict[str, Any]) -> None:
         if self.member and event["member_id"] == str(self.member.id):
-            await self.authenticate_token()
+            await self.send_heartbeat()
+
+
+def authenticate_token(token: str) -> Member | None:
+    claims = decode_token(token)
+    return find_member(claims) if claims else None
+
+
+@database_sync_to_async
+def read_sequence(token: str) -> int | None:
+    """Return the committed sequence of the token's studio, or None if the token is no longer valid."""
+    member = authenticate_token(token)
+    return get_committed_sequence(member.studio_id) if member else None
 
 
 def parse_typing_frame(text: str) -> UUID | None:
