@@ -10,6 +10,7 @@ import {
   pressAndHold,
 } from '../support/app.mjs';
 import { getField, openSettingsScreen, TEMPLATE_BUTTON_LABEL } from '../support/conversation.mjs';
+import { expect } from '../support/fixtures.mjs';
 import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
 import { urls } from '../support/stack.mjs';
 import { createStudio } from '../support/studio.mjs';
@@ -23,6 +24,11 @@ async function discardSheet(page) {
   await getButton(page, 'Close').click();
   await getButton(page, 'Discard').click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+// Clicking a control of a sheet that is still rising makes Playwright scroll the sheet's container.
+function waitUntilInView(locator) {
+  return expect(locator).toBeInViewport({ ratio: 1 });
 }
 
 async function switchConversation(page, name) {
@@ -99,6 +105,7 @@ defineScreenshots('conversation', async ({ page, themeName, capture }) => {
   await getButton(page, TEMPLATE_BUTTON_LABEL).click();
   await capture('template-picker');
   await getButton(page, 'Class reminder').click();
+  await waitUntilInView(getButton(page, 'Send template'));
   await getButton(page, 'Use first name').click();
   await capture('template-fill');
   await discardSheet(page);
@@ -133,6 +140,7 @@ defineScreenshots('reply tools', async ({ page, themeName, capture }) => {
   await openSettingsScreen(page, 'Templates');
   await capture('templates');
   await getButton(page, 'New template').click();
+  await capture('template-form');
   await getField(page, 'Text').fill('Hi {{name}}, your pack ends soon.');
   await getButton(page, 'Submit for review').click();
   await capture('template-form-invalid');

@@ -35,7 +35,7 @@ test('messages of one sender within five minutes form a group', () => {
   expect(listGroupStarts({ messages })).toEqual(['m9', 'm1']);
 });
 
-test('two members never share a group, so each reply shows its sender', () => {
+test('two members never share a group', () => {
   const reply = { direction: 'out', senderType: 'member' };
   const messages = [
     buildMessageAt(2, { ...reply, senderMemberId: 'leo' }),

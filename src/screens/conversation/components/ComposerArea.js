@@ -12,6 +12,9 @@ import { getWindowEnd } from '../../../utils/replyWindow';
 import { Composer } from './Composer';
 import { KeptDraft } from './KeptDraft';
 
+// Keeps a sentence that starts with an Arabic or Hebrew name in left-to-right order.
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
 function ClosedWindowNotice({ conversation, onPress }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -23,7 +26,7 @@ function ClosedWindowNotice({ conversation, onPress }) {
         variant="secondary"
         color="textSecondary"
         align="center"
-      >{`${getContactShortName(conversation)} ${reason}.`}</Text>
+      >{`${LEFT_TO_RIGHT_MARK}${getContactShortName(conversation)} ${reason}.`}</Text>
       <Button
         label="Window closed – send template"
         icon={LayoutTemplate}

@@ -65,7 +65,7 @@ export const MessageBubble = memo(function MessageBubble({ message, isGroupStart
           pressed && styles.pressed,
         ]}
       >
-        {isOutbound && isGroupStart && <SenderLabel message={message} />}
+        {isOutbound && <SenderLabel message={message} />}
         <MessageContent message={message} onLongPress={showActions} />
         {(isGroupEnd || isOutbound) && (
           <View style={styles.footer}>

@@ -28,7 +28,7 @@ export function NoteForm({ conversationId, onSaved }) {
         control={form.control}
         name="body"
         label="New note"
-        hint="Only staff see notes. The customer and the assistant never do."
+        hint="The customer and the assistant never see notes."
         multiline
         rules={BODY_RULES}
       />
