@@ -18,17 +18,16 @@ import {
   sendFile,
   writePaddedFile,
 } from '../support/media.mjs';
-import { createStudio } from '../support/studio.mjs';
 
 const test = baseTest.extend({
-  studio: async ({}, use) => use(await createStudio({ isAssistantEnabled: false })),
-
   customerPage: async ({ context, customer }, use) => {
     const customerPage = await context.newPage();
     await customerPage.goto(customer.pageUrl);
     await use(customerPage);
   },
 });
+
+test.use({ studioOptions: { isAssistantEnabled: false } });
 
 test.beforeEach(async ({ page, studio, customer }) => {
   await customer.sendMessage('Hello');
