@@ -14,7 +14,7 @@ defineScreenshots('contacts', async ({ page, themeName, capture }) => {
   await getSheet(page, 'Move').getByRole('radio', { name: 'Trial Booked' }).click();
   await page.getByRole('radio', { name: /^Trial Booked, / }).click();
   await capture('leads-undo');
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
 
   await openTab(page, 'Contacts');
   await page.getByTestId('contact-row').first().waitFor();
