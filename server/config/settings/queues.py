@@ -32,7 +32,8 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 
 # A request never waits for the broker: the periodic tasks requeue whatever it did not accept.
 CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, **_redis_timeouts}
+# With ack_emulation, a worker that holds a delayed task exits when Redis restarts (kombu 5.7).
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "ack_emulation": False, **_redis_timeouts}
 
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval_seconds, "options": {"expires": interval_seconds}}
