@@ -37,7 +37,9 @@ def prepare_database(*, should_reset: bool) -> None:
             )
             redis_client.flushdb()
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            connection.execute(
+                sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0").format(sql.Identifier(name))
+            )
 
 
 if __name__ == "__main__":
