@@ -1,10 +1,10 @@
 import { tokenize } from 'linkifyjs';
 import { useMemo } from 'react';
-import { Linking, Text as NativeText } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
+import { useOpenUrl } from '../hooks/useOpenUrl';
 import { createThemedStyles } from '../theme';
 import { Text } from './Text';
-import { useToast } from './ToastProvider';
 
 // Customers write this text, so no other scheme may open.
 const SAFE_URL_PATTERN = /^(https?:\/\/|mailto:)/i;
@@ -19,10 +19,8 @@ function splitLinks(text) {
 /** Text whose web and e-mail addresses can be tapped. */
 export function LinkedText({ text, onLongPress, ...props }) {
   const styles = useStyles();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const parts = useMemo(() => splitLinks(text), [text]);
-  const openUrl = (url) =>
-    Linking.openURL(url).catch(() => showToast({ message: 'No app on this phone opens that link' }));
 
   return (
     <Text {...props}>

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { useIsOnline } from '../hooks/useIsOnline';
+import { RowCard } from './Card';
 import { IconButton } from './IconButton';
 import { QueryContent } from './QueryContent';
 import { Screen, ScreenScrollView, StackHeader } from './Screen';
@@ -41,7 +42,13 @@ export function ManagedListScreen({ title, noun, description, icon, query, items
   return (
     <Screen header={<StackHeader title={title} action={createButton} />}>
       <ScreenScrollView>
-        <QueryContent query={query} items={items} subject={subject} emptyState={emptyState}>
+        <QueryContent
+          query={query}
+          items={items}
+          subject={subject}
+          emptyState={emptyState}
+          skeletonFrame={RowCard}
+        >
           {(loadedItems) => (
             <>
               <Text variant="secondary" color="textSecondary">

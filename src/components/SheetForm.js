@@ -10,9 +10,20 @@ import { useSheetDiscardGuard } from './SheetContext';
 
 /**
  * The fields of a react-hook-form `form` in a sheet, with its buttons. When `onSubmit(values)` rejects with an
- * ApiError, the input stays. `duplicateError` is the `{name, message}` of the field that must be unique.
+ * ApiError, the input stays. `duplicateError` is the `{name, message}` of the field that must be unique,
+ * and `errorMessages` replaces the default message of an error code.
  */
-export function SheetForm({ form, submitLabel, duplicateError, onSubmit, onBack, onDelete, children }) {
+export function SheetForm({
+  form,
+  submitLabel,
+  submitIcon,
+  duplicateError,
+  errorMessages,
+  onSubmit,
+  onBack,
+  onDelete,
+  children,
+}) {
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
@@ -22,8 +33,9 @@ export function SheetForm({ form, submitLabel, duplicateError, onSubmit, onBack,
     try {
       await onSubmit(values);
     } catch (error) {
-      if (error.code === 'duplicate') form.setError(duplicateError.name, { message: duplicateError.message });
-      else form.setError('root', { message: getErrorMessage(error) });
+      if (error.code === 'duplicate' && duplicateError)
+        form.setError(duplicateError.name, { message: duplicateError.message });
+      else form.setError('root', { message: getErrorMessage(error, errorMessages) });
     }
   }
 
@@ -48,6 +60,7 @@ export function SheetForm({ form, submitLabel, duplicateError, onSubmit, onBack,
         )}
         <Button
           label={submitLabel}
+          icon={submitIcon}
           isLoading={isSubmitting}
           disabled={!isOnline}
           onPress={form.handleSubmit(submitValues)}
