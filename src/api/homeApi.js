@@ -1,6 +1,6 @@
 import { api, buildListTags } from './api';
 
-export const homeApi = api.injectEndpoints({
+const homeApi = api.injectEndpoints({
   endpoints: (build) => ({
     getHomeMetrics: build.query({
       query: () => ({ url: '/home/metrics' }),

@@ -2,7 +2,7 @@ import { api, buildListTags, CURSOR_PAGING, extractResults } from './api';
 
 const HISTORY_PAGE_SIZE = 10;
 
-export const paymentsApi = api.injectEndpoints({
+const paymentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listPayments: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,

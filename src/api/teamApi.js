@@ -3,7 +3,7 @@ import { api, buildListTags } from './api';
 const invalidatesTags = buildListTags('members');
 
 /** The list of members is in `directoryApi`. */
-export const teamApi = api.injectEndpoints({
+const teamApi = api.injectEndpoints({
   endpoints: (build) => ({
     updateMe: build.mutation({
       query: ({ name }) => ({ method: 'PATCH', url: '/me', data: { name } }),

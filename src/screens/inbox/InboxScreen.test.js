@@ -50,7 +50,7 @@ test('a screen reader archives a row through an accessibility action', async () 
   expect(screen.queryByRole('button', { name: /Maya/ })).toBeNull();
 });
 
-test('a failed archive puts the row back and offers Retry', async () => {
+test('a failed archive restores the row and offers Retry', async () => {
   const routes = {
     'PATCH /conversations/conversation-1': () => Promise.reject(buildHttpError(503, 'unavailable')),
   };
@@ -70,7 +70,7 @@ test('a search counts its matches among the loaded rows', async () => {
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
 
-test('a search stays live', async () => {
+test('a live event adds a matching row to the search results', async () => {
   const { server } = await renderInbox();
   await searchFor('priya');
 

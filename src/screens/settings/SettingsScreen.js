@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Screen, ScreenScrollView, TabHeader } from '../../components/Screen';
 import { selectIsAdmin } from '../../store/directory/selectors';
+import { SCREEN_PADDING } from '../../theme';
 import { PreferencesSection } from './components/PreferencesSection';
 import { ProfileCard } from './components/ProfileCard';
 import { SignOutButton } from './components/SignOutButton';
@@ -10,13 +12,15 @@ import { StudioSection } from './components/StudioSection';
 export function SettingsScreen() {
   const isAdmin = useSelector(selectIsAdmin);
   return (
-    <Screen header={<TabHeader title="Settings" />}>
-      <ScreenScrollView>
+    <Screen header={<TabHeader title="Settings" action={<SignOutButton />} />}>
+      <ScreenScrollView contentStyle={styles.content}>
         <ProfileCard />
         <PreferencesSection />
         {isAdmin && <StudioSection />}
-        <SignOutButton />
       </ScreenScrollView>
     </Screen>
   );
 }
+
+// The tab bar already covers the bottom safe-area inset.
+const styles = StyleSheet.create({ content: { paddingBottom: SCREEN_PADDING } });

@@ -6,8 +6,9 @@ import { IconTile } from '../../components/IconTile';
 import { InlineError } from '../../components/InlineError';
 import { Screen, ScreenScrollView, StackHeader } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { CODE_LENGTH, CodeInput } from './components/CodeInput';
+import { CodeInput } from './components/CodeInput';
 import { useCodeEntry } from './hooks/useCodeEntry';
+import { CODE_LENGTH } from './signInCode';
 
 export function CodeScreen({ route }) {
   const { email } = route.params;

@@ -27,13 +27,13 @@ export function SignInScreen({ route }) {
           <Text color="textSecondary">
             {hasSessionExpired
               ? 'You were signed out on this phone. Sign in again to continue.'
-              : 'Your studio’s conversations, leads and assistant, in your pocket.'}
+              : "Your studio's conversations, leads and assistant, in your pocket."}
           </Text>
         </View>
         <FormField
           control={control}
           name="email"
-          rules={{ ...EMAIL_RULES, required: 'Enter your work e-mail' }}
+          rules={{ ...EMAIL_RULES, required: 'Enter your work e-mail.' }}
           label="Work e-mail"
           icon={Mail}
           placeholder="you@studio.com"

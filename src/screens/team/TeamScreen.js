@@ -1,9 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen, StackHeader } from '../../components/Screen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { selectIsAdmin } from '../../store/directory/selectors';
@@ -14,20 +15,26 @@ import { MemberSheet } from './components/MemberSheet';
 export function TeamScreen({ navigation }) {
   const isAdmin = useSelector(selectIsAdmin);
   const isOnline = useIsOnline();
-  // `memberId` outlives `name`, so the sheet keeps its content while it closes.
-  const [sheet, setSheet] = useState({ name: null, memberId: null });
-  const openSheet = (name, memberId = sheet.memberId) => setSheet({ name, memberId });
-  const openSheetName = isAdmin ? sheet.name : null;
+  const [isInviteOpen, setIsInviteOpen] = useState(false);
+  // `memberId` stays set after closing, so the sheet keeps its content during the exit animation.
+  const [memberSheet, setMemberSheet] = useState({ isOpen: false, memberId: null });
+  const { memberId } = memberSheet;
+  const openInviteSheet = () => setIsInviteOpen(true);
+
+  // A slow request or an Undo calls this later, when the sheet can show another member.
+  function closeMemberSheet() {
+    setMemberSheet((current) => (current.memberId === memberId ? { isOpen: false, memberId } : current));
+  }
 
   const inviteButton = (
-    <Button label="Invite" variant="text" disabled={!isOnline} onPress={() => openSheet('invite')} />
+    <IconButton label="Invite" icon={Plus} variant="primary" disabled={!isOnline} onPress={openInviteSheet} />
   );
   return (
     <Screen header={<StackHeader title="Team" action={isAdmin && inviteButton} />}>
       {isAdmin ? (
         <MemberList
-          onSelect={(memberId) => openSheet('member', memberId)}
-          onInvite={() => openSheet('invite')}
+          onSelect={(id) => setMemberSheet({ isOpen: true, memberId: id })}
+          onInvite={openInviteSheet}
         />
       ) : (
         <EmptyState
@@ -39,12 +46,8 @@ export function TeamScreen({ navigation }) {
           onAction={() => navigation.goBack()}
         />
       )}
-      <InviteSheet isOpen={openSheetName === 'invite'} onClose={() => openSheet(null)} />
-      <MemberSheet
-        isOpen={openSheetName === 'member'}
-        memberId={sheet.memberId}
-        onClose={() => openSheet(null)}
-      />
+      <InviteSheet isOpen={isAdmin && isInviteOpen} onClose={() => setIsInviteOpen(false)} />
+      <MemberSheet isOpen={isAdmin && memberSheet.isOpen} memberId={memberId} onClose={closeMemberSheet} />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
+import { EMAIL_RULES } from '../../utils/emails';
+
 export const TEAM_ERROR_MESSAGES = {
-  invalid: "That doesn't look like an e-mail address",
-  already_member: "They're already on the team",
+  invalid: EMAIL_RULES.pattern.message,
+  already_member: "They're already on the team.",
   already_invited: "They're already invited. Open their invitation to send it again.",
   last_admin: 'The studio needs an admin. Make someone else an admin first.',
   email_failed: "We couldn't send the e-mail. Try again in a moment.",

@@ -17,7 +17,7 @@ import { useRowDescription } from '../../inbox/hooks/useRowDescription';
 const LIST_KEY = 'needs_attention';
 const MAX_ROW_COUNT = 8;
 
-/** An inbox row that shows only the reason and how long ago the last message came. */
+/** An inbox row that shows only the reason and how long ago the last message arrived. */
 const AttentionRow = memo(function AttentionRow({ conversation }) {
   const navigation = useNavigation();
   const description = useRowDescription(conversation);
@@ -41,7 +41,7 @@ export function AttentionList() {
   const navigation = useNavigation();
   const list = useConversationList(LIST_KEY);
   const hasRows = list.rows.length > 0;
-  const showAll = () => navigation.navigate('Inbox', { listKey: LIST_KEY });
+  const openInbox = () => navigation.navigate('Inbox', { listKey: LIST_KEY });
 
   return (
     <View>
@@ -49,7 +49,7 @@ export function AttentionList() {
         <Text role="heading" variant="title" style={styles.title}>
           Needs attention
         </Text>
-        {hasRows && <Button label="See all" variant="text" size="small" onPress={showAll} />}
+        {hasRows && <Button label="See all" variant="text" size="small" onPress={openInbox} />}
       </View>
       <Card style={styles.card}>
         {hasRows ? (
@@ -65,7 +65,7 @@ export function AttentionList() {
         )}
       </Card>
       {list.rows.length > MAX_ROW_COUNT && (
-        <Button label="See the rest in the inbox" variant="text" size="small" onPress={showAll} />
+        <Button label="See the rest in the inbox" variant="text" size="small" onPress={openInbox} />
       )}
     </View>
   );

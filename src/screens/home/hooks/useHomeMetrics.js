@@ -7,7 +7,7 @@ import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { retrySynchronization } from '../../../store/sync/thunks';
 
-// Live events cover what enters the 7 days. No event marks what leaves them.
+// No event is sent when a record ages out of the 7-day window.
 const POLLING_INTERVAL_MS = 60_000;
 
 export function useHomeMetrics() {
@@ -24,7 +24,7 @@ export function useHomeMetrics() {
     dispatch(retrySynchronization());
     const result = await refetch();
     setIsRefreshing(false);
-    // Without metrics, the error already stands in for the tiles.
+    // Without metrics, MetricTiles already shows the error.
     if (result.error && metrics) showError(result.error, { onRetry: refreshHome });
   }
 

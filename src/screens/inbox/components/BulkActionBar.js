@@ -20,7 +20,7 @@ export function BulkActionBar({ selection, isArchive }) {
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
 
-  function applyAndClear(action, ...actionArguments) {
+  function createPressHandler(action, ...actionArguments) {
     return () => {
       action(conversations, ...actionArguments);
       clearSelection();
@@ -31,18 +31,18 @@ export function BulkActionBar({ selection, isArchive }) {
     { title: 'Assign', icon: UserRoundPlus, onPress: () => setSheetName('assign') },
     { title: 'Tag', icon: TagIcon, onPress: () => setSheetName('tags') },
     isArchive
-      ? { title: 'Unarchive', icon: ArchiveRestore, onPress: applyAndClear(triage.setArchived, false) }
-      : { title: 'Archive', icon: Archive, onPress: applyAndClear(triage.setArchived, true) },
+      ? { title: 'Unarchive', icon: ArchiveRestore, onPress: createPressHandler(triage.setArchived, false) }
+      : { title: 'Archive', icon: Archive, onPress: createPressHandler(triage.setArchived, true) },
     conversations.some(({ unreadCount }) => unreadCount > 0)
-      ? { title: 'Mark read', icon: CheckCheck, onPress: applyAndClear(triage.markRead) }
-      : { title: 'Mark unread', icon: MessageSquareDot, onPress: applyAndClear(triage.markUnread) },
+      ? { title: 'Mark read', icon: CheckCheck, onPress: createPressHandler(triage.markRead) }
+      : { title: 'Mark unread', icon: MessageSquareDot, onPress: createPressHandler(triage.markUnread) },
   ];
   if (conversations.some(({ needsAttention }) => needsAttention)) {
     items.push({
       title: 'Handled',
       label: 'Mark handled',
       icon: CircleCheck,
-      onPress: applyAndClear(triage.markHandled),
+      onPress: createPressHandler(triage.markHandled),
     });
   }
 

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -62,7 +62,9 @@ export function ConversationBrowser({ listKey, selection, header, filterBar, bot
       {filterBar}
       {isSearching && <SearchHint matchCount={search.matches.length} rowCount={list.rows.length} />}
       {list.rows.length === 0 && !isSearching ? (
-        <ListPlaceholder listKey={listKey} list={list} />
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+          <ListPlaceholder listKey={listKey} list={list} />
+        </ScrollView>
       ) : (
         <ConversationList
           key={listKey}
@@ -83,4 +85,5 @@ const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_PADDING, marginBottom: 8 },
   hint: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
   hintText: { flex: 1 },
+  placeholder: { flexGrow: 1 },
 });

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, MIN_TARGET_SIZE, radius } from '../../../theme';
-import { useHeldOrder } from '../hooks/useHeldOrder';
+import { useFrozenOrder } from '../hooks/useFrozenOrder';
 import { ConversationRow } from './ConversationRow';
 
 const getRowKey = (conversation) => conversation.id;
@@ -39,7 +39,7 @@ export function ConversationList({
   const navigation = useNavigation();
   const listRef = useRef(null);
   const openSwipeableRef = useRef(null);
-  const { rows, isHeld, hasHiddenMessages, handleScroll } = useHeldOrder(liveRows);
+  const { rows, isFrozen, hasHiddenMessages, handleScroll } = useFrozenOrder(liveRows);
   const { ids: selectedIds, isActive: isSelecting, toggleId } = selection;
   useScrollToTop(listRef);
 
@@ -60,17 +60,17 @@ export function ConversationList({
         searchQuery={searchQuery}
         isSelecting={isSelecting}
         isSelected={selectedIds.includes(item.id)}
-        isEntranceAnimated={!isHeld}
+        isEntranceAnimated={!isFrozen}
         openSwipeableRef={openSwipeableRef}
         onOpen={openConversation}
         onToggle={toggleId}
       />
     ),
-    [searchQuery, isSelecting, selectedIds, isHeld, openConversation, toggleId],
+    [searchQuery, isSelecting, selectedIds, isFrozen, openConversation, toggleId],
   );
 
   // At the top, anchoring the first visible row would push a new first row off the screen.
-  const scrollAnchoring = useMemo(() => ({ disabled: !isHeld }), [isHeld]);
+  const scrollAnchoring = useMemo(() => ({ disabled: !isFrozen }), [isFrozen]);
 
   return (
     <View style={styles.container}>

@@ -45,7 +45,7 @@ const EMPTY_STATES = {
 const EMPTY_TAG_STATE = {
   icon: TagIcon,
   title: 'Nothing with this tag',
-  message: 'Add tags from a conversation’s menu.',
+  message: "Add tags from a conversation's menu.",
 };
 
 /** What a list without rows shows: loading, failed or empty. */
@@ -67,4 +67,5 @@ export function ListPlaceholder({ listKey, list }) {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { flex: 1 } });
+// The skeleton fills the available height and adds none of its own.
+const styles = StyleSheet.create({ skeleton: { height: 0, flexGrow: 1 } });

@@ -26,9 +26,11 @@ export function useLinkForm(studio) {
     defaultValues: { amount: '', description: '' },
   });
   const values = useWatch({ control });
-  useSheetDiscardGuard(Boolean(values.amount.trim() || values.description.trim()));
+  const hasCustomInput = Boolean(values.amount.trim() || values.description.trim());
+  useSheetDiscardGuard(hasCustomInput);
 
-  const mode = chosenMode ?? (classes?.length === 0 ? 'custom' : 'class');
+  // A first class that arrives while the member types must not replace the typed amount.
+  const mode = chosenMode ?? (hasCustomInput || classes?.length === 0 ? 'custom' : 'class');
   const classId = chosenClassId ?? classes?.[0]?.id;
   const isCustom = mode === 'custom';
   const terms = isCustom

@@ -1,35 +1,26 @@
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
 import { useUpdateMeMutation } from '../../../api/teamApi';
-import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
-import { useSheetDiscardGuard } from '../../../components/SheetContext';
+import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { buildTextRules } from '../../../utils/textValidation';
 
-const NAME_RULES = {
-  validate: (name) => Boolean(name.trim()) || 'Enter your name',
-  maxLength: { value: 100, message: 'Use at most 100 characters' },
-};
+const NAME_RULES = buildTextRules('Enter your name.', 100);
 
 function ProfileForm({ member, onSaved }) {
-  const isOnline = useIsOnline();
-  const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { name: member.name } });
-  const [updateMe, { isLoading }] = useUpdateMeMutation();
-  useSheetDiscardGuard(formState.isDirty);
+  const form = useForm({ defaultValues: { name: member.name } });
+  const [updateMe] = useUpdateMeMutation();
 
-  const submitName = handleSubmit(async (values) => {
-    const { error } = await updateMe(values);
-    if (error) setError('name', { message: getErrorMessage(error) });
-    else onSaved();
-  });
+  async function saveName(values) {
+    await updateMe(values).unwrap();
+    onSaved();
+  }
 
   return (
-    <View style={styles.form}>
+    <SheetForm form={form} submitLabel="Save" onSubmit={saveName}>
       <FormField
-        control={control}
+        control={form.control}
         name="name"
         rules={NAME_RULES}
         label="Your name"
@@ -37,10 +28,8 @@ function ProfileForm({ member, onSaved }) {
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
-        onSubmitEditing={submitName}
       />
-      <Button label="Save" disabled={!isOnline} isLoading={isLoading} onPress={submitName} />
-    </View>
+    </SheetForm>
   );
 }
 
@@ -51,5 +40,3 @@ export function ProfileSheet({ isOpen, member, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ form: { gap: 16 } });

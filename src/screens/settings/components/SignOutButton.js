@@ -1,3 +1,4 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../../components/Button';
@@ -18,5 +19,5 @@ export function SignOutButton() {
     if (await confirm(SIGN_OUT_CONFIRMATION)) dispatch(signOut());
   }
 
-  return <Button label="Sign out" variant="danger" onPress={confirmSignOut} />;
+  return <Button label="Sign out" icon={LogOut} variant="text" size="small" onPress={confirmSignOut} />;
 }

@@ -24,11 +24,11 @@ export function StudioSection() {
   return (
     <Section title="Studio">
       <RowCard>
+        <AssistantSettingsRow />
         <LearningsSettingsRow />
         {Object.entries(ROWS_BY_ROUTE).map(([routeName, row]) => (
           <ListRow key={routeName} {...row} hasChevron onPress={() => navigation.navigate(routeName)} />
         ))}
-        <AssistantSettingsRow />
       </RowCard>
     </Section>
   );

@@ -1,11 +1,9 @@
-import { parseDigits } from 'libphonenumber-js/min';
 import { StyleSheet, View } from 'react-native';
 
 import { Input } from '../../../components/Input';
 import { Text } from '../../../components/Text';
 import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius } from '../../../theme';
-
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH, parseCodeInput } from '../signInCode';
 
 /** Six boxes drawn under one nearly transparent input, which keeps paste and the keyboard's code autofill. */
 export function CodeInput({ value, onChange, hasError }) {
@@ -27,7 +25,7 @@ export function CodeInput({ value, onChange, hasError }) {
       <Input
         label="Sign-in code"
         value={value}
-        onChangeText={(text) => onChange(parseDigits(text).slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseCodeInput(text, value))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -1,26 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../../api/authApi';
 import { getErrorMessage, isRetryable } from '../../../api/errorMessages';
 import { useToast } from '../../../components/ToastProvider';
 import { completeSignIn } from '../../../store/session/thunks';
-import { CODE_LENGTH } from '../components/CodeInput';
 import { SIGN_IN_ERROR_MESSAGES } from '../errorMessages';
+import { CODE_LENGTH } from '../signInCode';
+import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
-
-// It counts to a deadline, because timers stop while the user is in the mail app.
-function useCountdown(durationSeconds) {
-  const [startedAt, setStartedAt] = useState(Date.now);
-  const [now, setNow] = useState(startedAt);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-  const elapsedSeconds = Math.max(Math.floor((now - startedAt) / 1000), 0);
-  return [Math.max(durationSeconds - elapsedSeconds, 0), () => setStartedAt(Date.now())];
-}
 
 export function useCodeEntry(email) {
   const dispatch = useDispatch();
@@ -33,9 +22,12 @@ export function useCodeEntry(email) {
 
   async function submitCode(enteredCode) {
     const { data, error } = await verifyCode({ email, code: enteredCode });
-    if (!error) return dispatch(completeSignIn(data));
+    if (!error) {
+      dispatch(completeSignIn(data));
+      return;
+    }
     if (!isRetryable(error)) setCode('');
-    return setErrorMessage(getErrorMessage(error, SIGN_IN_ERROR_MESSAGES));
+    setErrorMessage(getErrorMessage(error, SIGN_IN_ERROR_MESSAGES));
   }
 
   function changeCode(newCode) {

@@ -12,6 +12,7 @@ export const AVATAR_SIZE = 40;
 
 export function MemberRow({ member: { id, name, email, role, status }, onPress }) {
   const isSelf = useSelector(selectMemberId) === id;
+  const ownTone = isSelf ? 'primary' : undefined;
   return (
     <Touchable
       label={`${name}, ${ROLES[role].label}`}
@@ -20,7 +21,7 @@ export function MemberRow({ member: { id, name, email, role, status }, onPress }
       onPress={onPress}
       style={styles.row}
     >
-      <Avatar name={name} size={AVATAR_SIZE} tone={status === 'invited' ? 'neutral' : undefined} />
+      <Avatar name={name} size={AVATAR_SIZE} tone={status === 'invited' ? 'neutral' : ownTone} />
       <View style={styles.texts}>
         <View style={styles.nameLine}>
           <Text weight="medium" numberOfLines={1} style={styles.texts}>

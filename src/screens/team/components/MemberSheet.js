@@ -9,6 +9,9 @@ import { selectActiveMembers, selectMembersById } from '../../../store/directory
 import { useMemberActions } from '../hooks/useMemberActions';
 import { RolePicker } from './RolePicker';
 
+const LAST_ADMIN_NOTICE =
+  "You're the only admin. To change your role or leave, make another member an admin first.";
+
 function MemberActions({ member, onDone }) {
   const isOnline = useIsOnline();
   const admins = useSelector(selectActiveMembers).filter(({ role }) => role === 'admin');
@@ -37,7 +40,7 @@ function MemberActions({ member, onDone }) {
       )}
       {isLastAdmin ? (
         <Text variant="secondary" color="textSecondary">
-          You’re the only admin. To change your role or leave, make another member an admin first.
+          {LAST_ADMIN_NOTICE}
         </Text>
       ) : (
         <Button

@@ -60,13 +60,12 @@ export function useMemberActions(member, onDone) {
 
   async function runAction(sendRequest, toast) {
     const { error } = await sendRequest();
-    if (error)
-      return showError(error, {
-        messages: TEAM_ERROR_MESSAGES,
-        onRetry: () => runAction(sendRequest, toast),
-      });
+    if (error) {
+      showError(error, { messages: TEAM_ERROR_MESSAGES, onRetry: () => runAction(sendRequest, toast) });
+      return;
+    }
     showToast(toast);
-    return onDone();
+    onDone();
   }
 
   function saveRole(role, toastAction) {

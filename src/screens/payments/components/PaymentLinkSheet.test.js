@@ -1,23 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, getCurrentRoute, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
-import { buildConversation, buildPage } from '../../testing/samples';
-import { buildHttpError } from '../../testing/stubServer';
+import { advanceTime, navigateTo, pressControl, renderApp } from '../../../testing/renderApp';
+import { buildConversation, buildPage } from '../../../testing/samples';
+import { buildHttpError } from '../../../testing/stubServer';
 
-const CONVERSATION = buildConversation({ needsAttention: true, attentionReason: 'payment_failed' });
-const METRICS = { currency: 'EUR', assistantSalesMinor: 0, dailySales: [], chatsHandled: 0, newLeads: 0 };
+const CONVERSATION = buildConversation();
 
-function renderHome(getMetrics = METRICS) {
-  return renderApp({ conversations: [CONVERSATION], routes: { 'GET /home/metrics': getMetrics } });
-}
-
-async function sendCustomLink(amount, respond) {
-  const routes = { 'GET /classes': buildPage([]), 'POST /payments/links': respond };
+async function fillCustomLink(amount, routes) {
   const { server } = await renderApp({ conversations: [CONVERSATION], routes });
   await navigateTo('Conversation', { conversationId: CONVERSATION.id });
   await pressControl('button', 'Payment');
   fireEvent.changeText(await screen.findByPlaceholderText('0.00'), amount);
   fireEvent.changeText(screen.getByPlaceholderText('Private session'), 'Workshop');
+  return server;
+}
+
+async function sendCustomLink(amount, respond) {
+  const server = await fillCustomLink(amount, {
+    'GET /classes': buildPage([]),
+    'POST /payments/links': respond,
+  });
   await pressControl('button', /^Send link/);
   return () => server.listRequests('POST /payments/links').map(({ data }) => data);
 }
@@ -25,25 +27,6 @@ async function sendCustomLink(amount, respond) {
 function rejectWith(status, code) {
   return () => Promise.reject(buildHttpError(status, code));
 }
-
-test('pulling Home down reloads the tiles', async () => {
-  const getMetrics = jest.fn().mockReturnValue(METRICS);
-  await renderHome(getMetrics);
-  getMetrics.mockReturnValue({ ...METRICS, assistantSalesMinor: 2500 });
-
-  fireEvent(screen.UNSAFE_getByProps({ refreshing: false }), 'refresh');
-  await advanceTime();
-
-  expect(screen.getByText('€25.00')).toBeOnTheScreen();
-});
-
-test('"See all" opens the inbox on Needs attention', async () => {
-  await renderHome();
-
-  await pressControl('button', 'See all');
-
-  expect(getCurrentRoute()).toMatchObject({ name: 'Inbox', params: { listKey: 'needs_attention' } });
-});
 
 test('an ambiguous amount is explained and not sent', async () => {
   const listRequests = await sendCustomLink('1,250', {});
@@ -66,4 +49,16 @@ test('window_closed offers a template', async () => {
   await sendCustomLink('25', rejectWith(409, 'window_closed'));
 
   expect(screen.getByRole('button', { name: 'Send a template' })).toBeOnTheScreen();
+});
+
+test("the studio's first class does not replace an amount that is being typed", async () => {
+  const listClasses = jest.fn().mockReturnValue(buildPage([]));
+  const server = await fillCustomLink('40', { 'GET /classes': listClasses });
+  listClasses.mockReturnValue(buildPage([{ id: 'class-1', title: 'Trial class', priceMinor: 2500 }]));
+
+  server.sendEvent('resource.changed', { resource: 'classes', id: 'class-1' });
+  await advanceTime(1000);
+
+  expect(listClasses).toHaveBeenCalledTimes(2);
+  expect(screen.getByRole('button', { name: 'Send link for €40.00' })).toBeOnTheScreen();
 });

@@ -1,15 +1,15 @@
 import { buildConversation } from '../../testing/samples';
-import { applyHeldOrder, hasNewMessages } from './heldOrder';
+import { applyFrozenOrder, hasNewMessages } from './frozenOrder';
 
 function buildRow(id, hour, overrides) {
   const time = `2026-01-01T${hour}:00:00.000Z`;
   return buildConversation({ id, lastMessageAt: time, lastInboundAt: time, ...overrides });
 }
 
-const HELD_ROWS = [buildRow('a', 12), buildRow('b', 11)];
+const FROZEN_ROWS = [buildRow('a', 12), buildRow('b', 11)];
 
 function listShownIds(rows) {
-  return applyHeldOrder(rows, HELD_ROWS).rows.map(({ id }) => id);
+  return applyFrozenOrder(rows, FROZEN_ROWS).rows.map(({ id }) => id);
 }
 
 test('a row with a new message keeps its index', () => {
@@ -17,19 +17,19 @@ test('a row with a new message keeps its index', () => {
 });
 
 test('a row that would enter above is not shown', () => {
-  expect(listShownIds([buildRow('new', 13), ...HELD_ROWS])).toEqual(['a', 'b']);
+  expect(listShownIds([buildRow('new', 13), ...FROZEN_ROWS])).toEqual(['a', 'b']);
 });
 
 test('the rows of a later page follow', () => {
-  expect(listShownIds([...HELD_ROWS, buildRow('c', 10)])).toEqual(['a', 'b', 'c']);
+  expect(listShownIds([...FROZEN_ROWS, buildRow('c', 10)])).toEqual(['a', 'b', 'c']);
 });
 
 test("a customer's message counts as new", () => {
-  expect(hasNewMessages([buildRow('b', 13)], HELD_ROWS)).toBe(true);
+  expect(hasNewMessages([buildRow('b', 13)], FROZEN_ROWS)).toBe(true);
 });
 
 test("a teammate's reply does not count as new", () => {
-  expect(hasNewMessages([buildRow('b', 13, { lastInboundAt: HELD_ROWS[1].lastInboundAt })], HELD_ROWS)).toBe(
-    false,
-  );
+  expect(
+    hasNewMessages([buildRow('b', 13, { lastInboundAt: FROZEN_ROWS[1].lastInboundAt })], FROZEN_ROWS),
+  ).toBe(false);
 });
