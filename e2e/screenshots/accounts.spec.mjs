@@ -30,6 +30,9 @@ defineScreenshots('sign-in, settings and team', async ({ page, themeName, captur
   const code = await waitForSignInCode(email);
   await page.getByRole('textbox', { name: 'Sign-in code' }).fill(code.slice(0, 4));
   await capture('sign-in-code');
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(code === '000000' ? '111111' : '000000');
+  await page.getByText("That code isn't right").waitFor();
+  await capture('sign-in-code-error');
   await page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
   await page.getByText('Choose a studio').waitFor();
   await capture('studio-picker');
@@ -44,6 +47,9 @@ defineScreenshots('sign-in, settings and team', async ({ page, themeName, captur
   await getButton(page, /edit your name/).click();
   await capture('settings-profile');
   await closeSheet(page);
+  await getButton(page, 'Sign out').click();
+  await capture('settings-sign-out');
+  await getButton(page, 'Cancel').click();
 
   await openTeam(page);
   await capture('team');
@@ -64,6 +70,16 @@ defineScreenshots('sign-in, settings and team', async ({ page, themeName, captur
   await getButton(page, 'Send invitation').click();
   await page.getByRole('alert').waitFor();
   await capture('team-invite-error');
+});
+
+defineScreenshots('settings of an agent', async ({ page, themeName, capture }) => {
+  const studio = await createStudio();
+  await openApp(page, studio.agent, { themeName });
+  await openTab(page, 'Settings');
+  await getButton(page, /edit your name/).waitFor();
+  await capture('settings-agent');
+  await page.context().setOffline(true);
+  await capture('settings-offline');
 });
 
 defineScreenshots('team states', async ({ page, themeName, capture }) => {

@@ -1,4 +1,11 @@
-import { chooseMenuItem, getButton, openApp, openConversation, openTab } from '../support/app.mjs';
+import {
+  chooseFilter,
+  chooseMenuItem,
+  getButton,
+  openApp,
+  openConversation,
+  openTab,
+} from '../support/app.mjs';
 import { fillCustomAmount, openPaymentSheet } from '../support/payments.mjs';
 import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
@@ -8,8 +15,10 @@ defineScreenshots('payment links', async ({ page, themeName, capture }) => {
   await openApp(page, studio.admin, { themeName });
   await page.getByTestId('sales-tile').waitFor();
   await capture('home');
+  await getButton(page, 'See all').click();
+  await capture('inbox-needs-attention');
 
-  await openTab(page, 'Inbox');
+  await chooseFilter(page, 'All');
   await openConversation(page, 'Jonas Weber');
   await capture('payment-bubbles');
 
@@ -34,6 +43,15 @@ defineScreenshots('payment links', async ({ page, themeName, capture }) => {
   await chooseMenuItem(page, 'Contact');
   await page.getByRole('group', { name: 'Workshop' }).scrollIntoViewIfNeeded();
   await capture('payment-history');
+
+  await getButton(page, 'Back').click();
+  await getButton(await openPaymentSheet(page), 'Send link for €25.00').waitFor();
+  for (const level of [1, 2, 3, 4, 5])
+    await studio.admin.callApi('POST', '/classes', { title: `Level ${level}`, priceMinor: level * 1000 });
+  await page.getByRole('radio', { name: /^Level 5/ }).click();
+  await capture('payment-link-many-classes');
+  await page.context().setOffline(true);
+  await capture('payment-link-offline');
 });
 
 defineScreenshots('home states', async ({ page, themeName, capture }) => {
@@ -58,9 +76,16 @@ defineScreenshots('home states', async ({ page, themeName, capture }) => {
 
 defineScreenshots('classes', async ({ page, themeName, capture }) => {
   const { admin } = await createStudio();
+  const failRequests = await holdRequests(page, /^\/classes/);
   await openApp(page, admin, { themeName });
   await openTab(page, 'Settings');
   await getButton(page, 'Classes').click();
+  await capture('classes-loading');
+  failRequests();
+  await getButton(page, 'Retry').waitFor();
+  await capture('classes-error');
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
   await page.getByText('No classes yet').waitFor();
   await capture('classes-empty');
 

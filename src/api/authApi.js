@@ -1,6 +1,6 @@
 import { api, extractResults } from './api';
 
-export const authApi = api.injectEndpoints({
+const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation({
       query: (email) => ({ method: 'POST', url: '/auth/code/request', data: { email } }),

@@ -1,12 +1,16 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { QueryContent } from '../../../components/QueryContent';
 import { SheetRow } from '../../../components/SheetRow';
 import { Text } from '../../../components/Text';
 import { createThemedStyles, radius } from '../../../theme';
 import { formatAmount } from '../../../utils/money';
+
+// A longer list collapses to the chosen class, which brings the preview and the send button on screen.
+const MAX_UNCOLLAPSED_COUNT = 5;
 
 function ClassOption({ title, price, isChecked, onPress }) {
   const styles = useStyles();
@@ -23,7 +27,44 @@ function ClassOption({ title, price, isChecked, onPress }) {
   );
 }
 
-export function ClassPicker({ studio, classesQuery, classId, setClassId, onChooseCustom }) {
+function ClassOptions({ classes, studio, classId, setClassId }) {
+  const styles = useStyles();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const visibleClasses = isCollapsed ? classes.filter(({ id }) => id === classId) : classes;
+
+  function chooseClass(id) {
+    setClassId(id);
+    setIsCollapsed(classes.length > MAX_UNCOLLAPSED_COUNT);
+  }
+
+  return (
+    <View>
+      <View role="radiogroup" aria-label="Classes">
+        {visibleClasses.map(({ id, title, priceMinor }, index) => (
+          <Fragment key={id}>
+            {index > 0 && <View style={styles.divider} />}
+            <ClassOption
+              title={title}
+              price={formatAmount(priceMinor, studio)}
+              isChecked={id === classId}
+              onPress={() => chooseClass(id)}
+            />
+          </Fragment>
+        ))}
+      </View>
+      {isCollapsed && (
+        <Button
+          label="Choose another class"
+          variant="text"
+          size="small"
+          onPress={() => setIsCollapsed(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ClassPicker({ classesQuery, onChooseCustom, ...props }) {
   const styles = useStyles();
   const emptyState = {
     icon: CreditCard,
@@ -36,21 +77,7 @@ export function ClassPicker({ studio, classesQuery, classId, setClassId, onChoos
 
   return (
     <QueryContent query={classesQuery} subject="classes" emptyState={emptyState}>
-      {(classes) => (
-        <View role="radiogroup" aria-label="Classes">
-          {classes.map(({ id, title, priceMinor }, index) => (
-            <Fragment key={id}>
-              {index > 0 && <View style={styles.divider} />}
-              <ClassOption
-                title={title}
-                price={formatAmount(priceMinor, studio)}
-                isChecked={id === classId}
-                onPress={() => setClassId(id)}
-              />
-            </Fragment>
-          ))}
-        </View>
-      )}
+      {(classes) => <ClassOptions classes={classes} {...props} />}
     </QueryContent>
   );
 }

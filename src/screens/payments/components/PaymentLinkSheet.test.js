@@ -6,10 +6,15 @@ import { buildHttpError } from '../../../testing/stubServer';
 
 const CONVERSATION = buildConversation();
 
-async function fillCustomLink(amount, routes) {
+async function openPaymentSheet(routes) {
   const { server } = await renderApp({ conversations: [CONVERSATION], routes });
   await navigateTo('Conversation', { conversationId: CONVERSATION.id });
   await pressControl('button', 'Payment');
+  return server;
+}
+
+async function fillCustomLink(amount, routes) {
+  const server = await openPaymentSheet(routes);
   fireEvent.changeText(await screen.findByPlaceholderText('0.00'), amount);
   fireEvent.changeText(screen.getByPlaceholderText('Private session'), 'Workshop');
   return server;
@@ -61,4 +66,19 @@ test("the studio's first class does not replace an amount that is being typed", 
 
   expect(listClasses).toHaveBeenCalledTimes(2);
   expect(screen.getByRole('button', { name: 'Send link for €40.00' })).toBeOnTheScreen();
+});
+
+test('a long class list collapses to the chosen class', async () => {
+  const classes = [1, 2, 3, 4, 5, 6].map((number) => ({
+    id: `class-${number}`,
+    title: `Level ${number}`,
+    priceMinor: number * 1000,
+  }));
+  await openPaymentSheet({ 'GET /classes': buildPage(classes) });
+
+  await pressControl('radio', 'Level 3, €30.00');
+
+  expect(screen.getAllByRole('radio', { name: /^Level/ })).toHaveLength(1);
+  expect(screen.getByRole('button', { name: 'Send link for €30.00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose another class' })).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
-    borderRadius: radius.input,
+    borderRadius: radius.tile,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },

@@ -33,7 +33,15 @@ export function MemberList({ onSelect, onInvite }) {
   if (members.length === 0) {
     if (error && !isFetching)
       return <ErrorState title="Couldn't load the team" error={error} onRetry={refetch} />;
-    return <SkeletonRows label="Loading the team" rowCount={4} avatarSize={AVATAR_SIZE} />;
+    return (
+      <ScreenScrollView>
+        <Section title="Members">
+          <RowCard>
+            <SkeletonRows label="Loading the team" rowCount={3} avatarSize={AVATAR_SIZE} />
+          </RowCard>
+        </Section>
+      </ScreenScrollView>
+    );
   }
 
   const activeMembers = members.filter(({ status }) => status === 'active');
