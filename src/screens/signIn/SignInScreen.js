@@ -7,6 +7,7 @@ import { Logo } from '../../components/Logo';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectHasSessionExpired } from '../../store/session/selectors';
 import { EMAIL_INPUT_PROPS, EMAIL_RULES } from '../../utils/emails';
 import { ProviderButtons } from './components/ProviderButtons';
@@ -14,14 +15,15 @@ import { useEmailEntry } from './hooks/useEmailEntry';
 
 export function SignInScreen({ route }) {
   const { control, isSending, submitEmail, enterCode } = useEmailEntry(route.params?.email);
+  const isNarrow = useIsNarrow();
   const hasSessionExpired = useSelector(selectHasSessionExpired);
 
   return (
     <Screen hasConnectionBanner={false}>
-      <ScreenScrollView contentStyle={styles.content}>
-        <Logo />
+      <ScreenScrollView contentStyle={[styles.content, isNarrow && styles.narrowContent]}>
+        <Logo size={isNarrow ? 64 : 76} />
         <View style={styles.introduction}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={isNarrow ? 'largeTitle' : 'display'}>
             Welcome to Foyer
           </Text>
           <Text color="textSecondary">
@@ -57,6 +59,7 @@ export function SignInScreen({ route }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 64, paddingHorizontal: 24 },
+  narrowContent: { paddingTop: 24 },
   introduction: { gap: 8, marginTop: 8, marginBottom: 16 },
   footer: { marginTop: 'auto' },
 });

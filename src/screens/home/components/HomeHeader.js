@@ -5,12 +5,12 @@ import { useSelector } from 'react-redux';
 import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { selectMe } from '../../../store/directory/selectors';
 import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, SCREEN_PADDING } from '../../../theme';
 import { getFirstName } from '../../../utils/names';
 import { getGreeting } from '../greeting';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 export function HomeHeader() {
   const navigation = useNavigation();

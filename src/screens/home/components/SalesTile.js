@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { MAX_COMPACT_FONT_SCALE, radius, useTheme } from '../../../theme';
 import { formatAmount } from '../../../utils/money';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { DailyBars } from './DailyBars';
 
 export const SALES_TILE_HEIGHT = 130;

@@ -1,14 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, TagBadge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { AttentionBadge } from '../../triage/components/AttentionBadge';
-
-const NARROW_WIDTH = 360;
 
 export function AssigneeLabel({ assignee }) {
   if (!assignee) return null;
@@ -24,7 +23,7 @@ export function AssigneeLabel({ assignee }) {
 
 /** One line: the most urgent status, the tags that fit, and the assignee. */
 export function RowBadges({ attentionReason, description }) {
-  const { width, fontScale } = useWindowDimensions();
+  const badgeLimit = useIsNarrow() ? 1 : 2;
   const { tags, assignee, hasFailure, windowWarning } = description;
   const [statusBadge] = [
     hasFailure && (
@@ -34,7 +33,6 @@ export function RowBadges({ attentionReason, description }) {
     windowWarning && <Badge key="window" label={windowWarning} icon={Clock} style={styles.badge} />,
   ].filter(Boolean);
 
-  const badgeLimit = width / fontScale < NARROW_WIDTH ? 1 : 2;
   const visibleTags = tags.slice(0, badgeLimit - (statusBadge ? 1 : 0));
   const hiddenTagCount = tags.length - visibleTags.length;
   return (

@@ -1,10 +1,11 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { selectStudio } from '../../../store/directory/selectors';
 import { createThemedStyles, radius } from '../../../theme';
 import { formatAmount } from '../../../utils/money';
@@ -13,6 +14,7 @@ import { PAYMENT_STATUSES, PaymentStatusBadge } from './PaymentStatusBadge';
 /** A payment link inside its bubble, with the live status. A tap opens the page that the customer sees. */
 export function PaymentMessageCard({ message, onLongPress }) {
   const styles = useStyles();
+  const openUrl = useOpenUrl();
   const studio = useSelector(selectStudio);
   if (!studio) return <Text>{message.body}</Text>;
 
@@ -22,7 +24,7 @@ export function PaymentMessageCard({ message, onLongPress }) {
     <Touchable
       role="link"
       label={`Payment link, ${description}, ${amount}, ${PAYMENT_STATUSES[status].label}`}
-      onPress={() => Linking.openURL(url)}
+      onPress={() => openUrl(url)}
       onLongPress={onLongPress}
       style={styles.card}
     >

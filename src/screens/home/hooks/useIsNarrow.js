@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const NARROW_WIDTH = 360;
-
-/** Whether the window is too narrow, at the phone's text size, for Home's largest type. */
-export function useIsNarrow() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_WIDTH;
-}
