@@ -44,6 +44,13 @@ defineScreenshots('contacts', async ({ page, themeName, capture }) => {
   await getField(page, 'Phone').fill('+44 7700 900101');
   await getButton(page, /^Open Tomás/).waitFor();
   await capture('contact-edit-duplicate');
+  await getButton(page, 'Add custom field').click();
+  await getField(page, 'Field name').last().fill('goal');
+  await getField(page, 'Value').last().fill('Half marathon in Lisbon next spring');
+  await page.getByText('already a field').scrollIntoViewIfNeeded();
+  await capture('contact-edit-field-error');
+  await getButton(page, 'Back').click();
+  await capture('contact-edit-discard');
 });
 
 defineScreenshots('contacts states', async ({ page, themeName, capture }) => {
@@ -61,6 +68,7 @@ defineScreenshots('contacts states', async ({ page, themeName, capture }) => {
   await getButton(page, 'Retry').click();
   await capture('leads-empty');
   await openTab(page, 'Contacts');
+  await capture('contacts-error');
   await getButton(page, 'Retry').click();
   await capture('contacts-empty');
 
@@ -73,4 +81,28 @@ defineScreenshots('contacts states', async ({ page, themeName, capture }) => {
   await getButton(page, 'Add tag').waitFor();
   await page.context().setOffline(true);
   await capture('contact-offline');
+  await getButton(page, 'Back').click();
+  await capture('contacts-offline');
+  await openTab(page, 'Leads');
+  await capture('leads-offline');
+});
+
+defineScreenshots('contact states', async ({ page, themeName, capture }) => {
+  const { admin } = await createStudio();
+  const contact = await admin.callApi('POST', '/contacts', { name: 'Noah Petit', phone: '912345678' });
+  const failRequests = await holdRequests(page, /^\/contacts\/./);
+  await openApp(page, admin, { themeName });
+  await openTab(page, 'Contacts');
+  await getButton(page, /^Noah Petit/).click();
+  await capture('contact-loading');
+  failRequests();
+  await getButton(page, 'Retry').waitFor();
+  await capture('contact-error');
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
+  await getButton(page, /^Add a goal/).click();
+  await capture('contact-edit');
+  await admin.callApi('DELETE', `/contacts/${contact.id}`);
+  await getButton(page, 'Go back').waitFor();
+  await capture('contact-deleted');
 });

@@ -194,7 +194,7 @@ test('a contact with a payment is archived instead of deleted, and can be restor
   await openContact(page, customer.name);
 
   await getButton(page, 'Delete contact').click();
-  await expect(page.getByRole('alertdialog')).toContainText('with payments can’t be deleted');
+  await expect(page.getByRole('alertdialog')).toContainText("with payments can't be deleted");
   await getButton(page.getByRole('alertdialog'), 'Archive').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Search archived contacts').click();

@@ -26,7 +26,7 @@ function buildMoveUpdates(previousStage, movedLead) {
   ];
 }
 
-export const leadsApi = api.injectEndpoints({
+const leadsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listLeads: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,

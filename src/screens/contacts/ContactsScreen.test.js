@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
-import { buildPage } from '../../testing/samples';
+import { buildConversation, buildPage } from '../../testing/samples';
 import { buildHttpError } from '../../testing/stubServer';
 
 const CREATED_AT = '2026-01-02T10:00:00.000Z';
@@ -100,4 +100,23 @@ test('a failed save keeps the input, and Retry sends it again', async () => {
     changes,
     changes,
   ]);
+});
+
+test('a tags sheet that failed to load does not open when its conversation arrives later', async () => {
+  const { server } = await renderApp({
+    routes: {
+      'GET /contacts/contact-1': MAYA,
+      'GET /conversations/conversation-1': jest.fn().mockRejectedValue(buildHttpError(503, 'unavailable')),
+    },
+  });
+  await navigateTo('Contact', { contactId: MAYA.id });
+  await pressControl('button', 'Add tag');
+
+  server.sendEvent('conversation.updated', buildConversation());
+  await advanceTime();
+  await advanceTime(1000);
+
+  expect(screen.queryByText('No tags yet')).toBeNull();
+  await pressControl('button', 'Add tag');
+  expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
 });

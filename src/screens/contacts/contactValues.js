@@ -1,6 +1,7 @@
 import { formatPhone } from '../../utils/names';
 
 export const MAX_CUSTOM_FIELD_COUNT = 50;
+export const BLANK_CUSTOM_FIELD = { name: '', value: '' };
 
 const TEXT_FIELD_NAMES = ['name', 'phone', 'email'];
 
@@ -11,9 +12,16 @@ export function listCustomFields({ customFields }) {
     .sort((first, second) => first.name.localeCompare(second.name));
 }
 
+/** A contact without custom fields gets one blank row to type in. */
 export function buildFormValues(contact) {
   const { name, phone, email } = contact;
-  return { name, phone: formatPhone(phone), email, customFields: listCustomFields(contact) };
+  const rows = listCustomFields(contact);
+  return {
+    name,
+    phone: formatPhone(phone),
+    email,
+    customFields: rows.length > 0 ? rows : [BLANK_CUSTOM_FIELD],
+  };
 }
 
 function mapCustomFields(rows) {
@@ -41,10 +49,10 @@ export function buildChanges(initialValues, values) {
 /** Returns true, or the error of the name at `index` of `rows`. A wholly blank row is valid, and is ignored. */
 export function validateFieldName(rows, index) {
   const names = rows.map(({ name }) => name.trim().toLowerCase());
-  if (!names[index]) return !rows[index].value.trim() || 'Give this field a name';
-  return names.indexOf(names[index]) === index || 'There’s already a field with this name';
+  if (!names[index]) return !rows[index].value.trim() || 'Give this field a name.';
+  return names.indexOf(names[index]) === index || 'There is already a field with this name.';
 }
 
 export function validateFieldValue({ name, value }) {
-  return Boolean(value.trim()) || !name.trim() || 'Enter a value, or remove this field';
+  return Boolean(value.trim()) || !name.trim() || 'Enter a value, or remove this field.';
 }

@@ -1,8 +1,6 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useGetLeadCountsQuery, useListLeadsInfiniteQuery } from '../../api/leadsApi';
-import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen, TabHeader } from '../../components/Screen';
@@ -10,24 +8,9 @@ import { AddContactButton } from '../contacts/components/AddContactButton';
 import { useAddContactAction } from '../contacts/hooks/useAddContactAction';
 import { FunnelCard } from './components/FunnelCard';
 import { LeadCard, LeadCardSkeletons } from './components/LeadCard';
+import { StageChips } from './components/StageChips';
 import { StageSheet } from './components/StageSheet';
 import { STAGES } from './stages';
-
-function StageChips({ counts, selectedStage, onChange }) {
-  return (
-    <ChipRow role="radiogroup" aria-label="Stage" contentStyle={styles.chips}>
-      {Object.entries(STAGES).map(([stage, { label }]) => (
-        <Chip
-          key={stage}
-          label={label}
-          count={counts?.[stage].toLocaleString()}
-          isSelected={stage === selectedStage}
-          onPress={() => onChange(stage)}
-        />
-      ))}
-    </ChipRow>
-  );
-}
 
 function EmptyStage({ stage, onChange }) {
   const addAction = useAddContactAction();
@@ -39,7 +22,7 @@ function EmptyStage({ stage, onChange }) {
 
 export function LeadsScreen() {
   const [stage, setStage] = useState('new');
-  // `lead` outlives closing, so that the sheet keeps its content while it slides away.
+  // `lead` stays set after closing, so the sheet keeps its content during the exit animation.
   const [stageMenu, setStageMenu] = useState({ isOpen: false, lead: null });
   const leadsQuery = useListLeadsInfiniteQuery(stage);
   const countsQuery = useGetLeadCountsQuery();
@@ -72,5 +55,3 @@ export function LeadsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ chips: { paddingBottom: 8 } });

@@ -21,7 +21,7 @@ export const STAGES = {
     tone: 'assistant',
     icon: MessageSquareMore,
     emptyTitle: 'Nobody contacted yet',
-    emptyMessage: 'Move a lead here once you’ve been in touch.',
+    emptyMessage: "Move a lead here once you've been in touch.",
   },
   trial_booked: {
     label: 'Trial Booked',

@@ -1,20 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { useToast } from '../../../components/ToastProvider';
 import { Touchable } from '../../../components/Touchable';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { formatPhone } from '../../../utils/names';
 import { listCustomFields } from '../contactValues';
 
 /** A label and its value, on two lines when they do not fit on one. With `url`, a tap opens it. */
 function DetailRow({ label, value, url }) {
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const content = (
     <>
       <Text color="textSecondary" style={styles.text}>
@@ -32,16 +32,12 @@ function DetailRow({ label, value, url }) {
   );
   if (!url) return <View style={styles.row}>{content}</View>;
 
-  function openUrl() {
-    Linking.openURL(url).catch(() => showToast({ message: 'No app on this phone can open that.' }));
-  }
-
   return (
     <Touchable
       role="link"
       label={`${label}: ${value}`}
       feedback="highlight"
-      onPress={openUrl}
+      onPress={() => openUrl(url)}
       style={styles.row}
     >
       {content}

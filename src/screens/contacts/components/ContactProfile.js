@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
@@ -12,18 +11,12 @@ import { MIN_TARGET_SIZE } from '../../../theme';
 import { useLeadTags } from '../../leads/hooks/useLeadTags';
 import { TagsSheet } from '../../triage/components/TagsSheet';
 import { getDisplayName } from '../contactText';
-import { useStoredConversation } from '../hooks/useStoredConversation';
+import { useTagsSheet } from '../hooks/useTagsSheet';
 
 function ContactTags({ lead }) {
   const isOnline = useIsOnline();
   const tags = useLeadTags(lead);
-  const { conversation, loadConversation } = useStoredConversation(lead.conversationId);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openSheet() {
-    loadConversation();
-    setIsSheetOpen(true);
-  }
+  const { conversation, isOpen, openSheet, closeSheet } = useTagsSheet(lead.conversationId);
 
   return (
     <>
@@ -38,13 +31,7 @@ function ContactTags({ lead }) {
         ))}
         <Badge label={tags.length > 0 ? 'Tag' : 'Add tag'} icon={Plus} />
       </Touchable>
-      {conversation && (
-        <TagsSheet
-          isOpen={isSheetOpen}
-          conversations={[conversation]}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {conversation && <TagsSheet isOpen={isOpen} conversations={[conversation]} onClose={closeSheet} />}
     </>
   );
 }

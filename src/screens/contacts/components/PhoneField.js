@@ -14,9 +14,9 @@ import { INVALID_PHONE_MESSAGE } from '../hooks/useContactForm';
 
 const DEBOUNCE_MS = 250;
 const MAX_LENGTH = 40;
-const RULES = { validate: (text) => text.trim() !== '' || 'Enter a phone number' };
+const RULES = { validate: (text) => text.trim() !== '' || 'Enter a phone number.' };
 
-/** Asks the server, which owns the rules of phone numbers, how it reads `text`. Empty while that is unknown. */
+/** The server's `{phone, contact}` for `text`, with `isInvalid`. Empty until the lookup has a response. */
 function usePhoneLookup(text, initialText) {
   const debouncedText = useDebouncedValue(text, DEBOUNCE_MS);
   const shouldSkip = debouncedText === '' || debouncedText === initialText;
@@ -33,16 +33,16 @@ function buildHint(phone, editedContact) {
 }
 
 /** Shows what the typed number is understood as, or who already has it. `editedContact` is absent for a new one. */
-export function PhoneField({ control, initialText, editedContact, ...props }) {
+export function PhoneField({ control, initialText, editedContact }) {
   const navigation = useNavigation();
   const { field, fieldState } = useController({ control, name: 'phone', rules: RULES });
   const { ref, value, onChange, onBlur } = field;
   const lookup = usePhoneLookup(value.trim(), initialText);
   const owner = lookup.contact?.id === editedContact?.id ? null : lookup.contact;
 
-  function getError() {
-    if (owner?.name) return `${owner.name}${owner.archived ? ' (archived)' : ''} already has this number`;
-    if (owner) return 'A contact without a name already has this number';
+  function getErrorText() {
+    if (owner?.name) return `${owner.name}${owner.archived ? ' (archived)' : ''} already has this number.`;
+    if (owner) return 'A contact without a name already has this number.';
     return lookup.isInvalid && fieldState.isTouched ? INVALID_PHONE_MESSAGE : fieldState.error?.message;
   }
 
@@ -55,12 +55,11 @@ export function PhoneField({ control, initialText, editedContact, ...props }) {
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
-        error={getError()}
+        error={getErrorText()}
         hint={buildHint(lookup.phone, editedContact)}
         inputMode="tel"
         autoComplete="off"
         maxLength={MAX_LENGTH}
-        {...props}
       />
       {owner && (
         <Button

@@ -8,7 +8,7 @@ import { EMAIL_RULES } from '../../../utils/emails';
 import { buildChanges, MAX_CUSTOM_FIELD_COUNT } from '../contactValues';
 
 export const INVALID_PHONE_MESSAGE =
-  'That isn’t a complete number. For one abroad, start with + and the country code.';
+  "That isn't a complete number. For one abroad, start with + and the country code.";
 
 const ERROR_MESSAGES = {
   too_many_custom_fields: `A contact can have ${MAX_CUSTOM_FIELD_COUNT} custom fields at most. Remove one first.`,
@@ -16,7 +16,8 @@ const ERROR_MESSAGES = {
 
 /** The `[fieldName, message]` pairs of an API error that belongs beside a field. */
 function listFieldErrors({ code, fields }) {
-  const phoneMessage = code === 'duplicate_phone' ? 'Another contact has this number' : INVALID_PHONE_MESSAGE;
+  const phoneMessage =
+    code === 'duplicate_phone' ? 'Another contact has this number.' : INVALID_PHONE_MESSAGE;
   const messages = { phone: phoneMessage, email: EMAIL_RULES.pattern.message };
   return Object.entries(messages).filter(([name]) => fields?.[name]);
 }

@@ -6,7 +6,7 @@ import { useToast } from '../../../components/ToastProvider';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { getDisplayName } from '../contactText';
 
-const HAS_PAYMENTS_REASON = 'A contact with payments can’t be deleted, so that your records stay complete.';
+const HAS_PAYMENTS_REASON = "A contact with payments can't be deleted, so that your records stay complete.";
 
 /** Archive and restore with Undo, and delete after a confirmation. */
 export function useContactRemoval(contact) {
@@ -51,7 +51,7 @@ export function useContactRemoval(contact) {
     if (contact.hasPayments) return explainRefusal();
     const isConfirmed = await confirm({
       title: `Delete ${getDisplayName(contact)}?`,
-      message: 'Their conversation, notes and files are deleted for the whole team. This can’t be undone.',
+      message: "Their conversation, notes and files are deleted for the whole team. This can't be undone.",
       confirmLabel: 'Delete',
     });
     if (isConfirmed) sendDeletion();

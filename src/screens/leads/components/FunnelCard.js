@@ -39,7 +39,7 @@ export function FunnelCard({ counts }) {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <Text variant="headline">{`${total.toLocaleString()} ${total === 1 ? 'lead' : 'leads'}`}</Text>
+        <Text variant="headline">{`${total.toLocaleString('en')} ${total === 1 ? 'lead' : 'leads'}`}</Text>
         {total > 0 && (
           <Text variant="secondary" color="textSecondary">
             {`${Math.round((100 * counts.converted) / total)}% converted`}

@@ -55,7 +55,7 @@ export const LeadCard = memo(function LeadCard({ lead, onOpenStageMenu }) {
   const source = getSourceLabel(lead.source);
   const openContact = () => navigation.navigate('Contact', { contactId });
 
-  // The whole card takes a tap, but is no accessibility element: it would hide the three buttons in it.
+  // The whole card is pressable but not accessible, which would hide its three buttons from a screen reader.
   return (
     <Pressable
       testID="lead-card"

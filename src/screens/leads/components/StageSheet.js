@@ -24,7 +24,7 @@ export function StageSheet({ isOpen, lead, onClose }) {
           tone={tone}
           isChecked={stage === lead?.stage}
           disabled={!isOnline}
-          // A second tap while the sheet slides away would move the lead twice.
+          // A second tap during the exit animation would move the lead twice.
           onPress={() => isOpen && chooseStage(stage)}
         />
       ))}
