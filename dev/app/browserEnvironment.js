@@ -1,4 +1,4 @@
-import { Appearance, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
 
 // Makes the browser's text fields behave as a phone's: no focus ring, and a height that follows the text.
 const PHONE_STYLES = `
@@ -7,7 +7,15 @@ const PHONE_STYLES = `
   * { scrollbar-width: none; }
 `;
 
+// A browser scrolls even a clipping view to reveal a focused field, which displaces a sheet. A phone never does.
+function undoClippedScroll({ target }) {
+  if (target.scrollTop > 0 && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+}
+
 export function prepareBrowser() {
+  document.addEventListener('scroll', undoClippedScroll, { capture: true });
+  // react-native-web cannot move a screen reader's focus.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
   document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_STYLES }));
   // The bottom sheet calls this on blur, and react-native-web has it only under its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -4,6 +4,7 @@ import { Modal, Portal } from 'react-native-paper';
 
 import { createThemedStyles, radius } from '../theme';
 import { Button } from './Button';
+import { ModalBackground } from './ModalBackground';
 import { Text } from './Text';
 
 export const DISCARD_CONFIRMATION = {
@@ -76,7 +77,7 @@ export function ConfirmProvider({ children }) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <ModalBackground isCovered={question !== null}>{children}</ModalBackground>
       {question && <ConfirmDialog {...question.options} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );

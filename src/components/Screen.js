@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, MAX_COMPACT_FONT_SCALE, SCREEN_PADDING } from '../theme';
+import { createThemedStyles, FOCUSED_INPUT_MARGIN, MAX_COMPACT_FONT_SCALE, SCREEN_PADDING } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,7 +28,7 @@ export function ScreenScrollView({ contentStyle, ...props }) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={96}
+      bottomOffset={FOCUSED_INPUT_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

@@ -1,136 +1,47 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Portal } from 'react-native-paper';
 
-import { useBackButton } from '../hooks/useBackButton';
-import { createThemedStyles, radius } from '../theme';
-import { DISCARD_CONFIRMATION, useConfirm } from './ConfirmProvider';
-import { IconButton } from './IconButton';
-import { SheetContext } from './SheetContext';
-import { Text } from './Text';
+import { useDelayedFlag } from '../hooks/useDelayedFlag';
+import { ANIMATION_DURATION_MS } from './SheetFrame';
+import { useSheetRegistration } from './SheetHost';
+import { SheetPanel } from './SheetPanel';
 
-export const SHEET_PADDING = 20;
-const TOP_MARGIN = 48;
-const ANIMATION = { duration: 240 };
+export { SHEET_PADDING } from '../theme';
 
-function Backdrop({ animatedIndex, onPress }) {
-  const styles = useStyles();
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1]) }));
-  return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}>
-      <Pressable tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
-    </Animated.View>
-  );
-}
+const UNMOUNT_DELAY_MS = ANIMATION_DURATION_MS + 60;
 
-function Background({ style }) {
-  const styles = useStyles();
-  return <View style={[style, styles.background]} />;
-}
-
-function Handle() {
-  const styles = useStyles();
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleBar} />
-    </View>
-  );
+/** How many times `isOpen` has turned true. */
+function useOpenCount(isOpen) {
+  const [state, setState] = useState({ isOpen: false, openCount: 0 });
+  if (isOpen !== state.isOpen) setState({ isOpen, openCount: state.openCount + Number(isOpen) });
+  return state.openCount;
 }
 
 /**
- * A bottom sheet as tall as its content. `children` are mounted only while it is on screen, so state that
- * lives in a child starts afresh each time. `onClose` fires when the user closes it.
+ * A bottom sheet as tall as its content. `children` are mounted again on each opening, in SheetHost, where
+ * the screen's own contexts (its route and navigation) are not available. `onClose` fires when the user closes it.
+ * While another screen covers its own, as after a notification tap, it is hidden and keeps its state.
  */
-export function Sheet({ isOpen, title, onClose, children }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const confirm = useConfirm();
-  const modalRef = useRef(null);
-  const isPresentedRef = useRef(false);
-  const [isDirty, setIsDirty] = useState(false);
-  const context = useMemo(() => ({ setIsDirty }), []);
+export function Sheet({ isOpen, ...props }) {
+  const openCount = useOpenCount(isOpen);
+  const hasFinishedClosing = useDelayedFlag(openCount > 0 && !isOpen, UNMOUNT_DELAY_MS);
+  const isScreenFocused = useIsFocused();
+  const isActive = isOpen && isScreenFocused;
+  useSheetRegistration(isActive);
 
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
+  useLayoutEffect(() => {
+    if (!isActive) return undefined;
     Keyboard.dismiss();
-    if (isOpen) modalRef.current.present();
-    else modalRef.current.dismiss();
-  }, [isOpen]);
+    return () => Keyboard.dismiss();
+  }, [isActive]);
 
-  async function requestClose() {
-    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
-  }
-
-  // It also fires after `isOpen` turned false, when the caller may already have opened another sheet.
-  function handleDismiss() {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
-
-  useBackButton(isOpen, requestClose);
-
+  // Not BottomSheetModal: its present() and dismiss() are lost before the first layout and during an animation.
+  if (openCount === 0 || hasFinishedClosing) return null;
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      animationConfigs={ANIMATION}
-      topInset={insets.top}
-      maxDynamicContentSize={height - insets.top - TOP_MARGIN}
-      enablePanDownToClose={!isDirty}
-      keyboardBlurBehavior="restore"
-      backdropComponent={({ animatedIndex }) => (
-        <Backdrop animatedIndex={animatedIndex} onPress={requestClose} />
-      )}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + SHEET_PADDING }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              label="Close"
-              icon={X}
-              color="textSecondary"
-              onPress={requestClose}
-              style={styles.close}
-            />
-          </View>
-          <SheetContext value={context}>{children}</SheetContext>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <Portal key={openCount}>
+      <SheetPanel isOpen={isOpen} isActive={isActive} {...props} />
+    </Portal>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.scrim },
-  background: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-  },
-  handle: { alignItems: 'center', paddingTop: 8, paddingBottom: 4 },
-  handleBar: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.border },
-  content: { paddingHorizontal: SHEET_PADDING },
-  header: { flexDirection: 'row', alignItems: 'center', marginBottom: 8 },
-  title: { flex: 1 },
-  close: { marginRight: -10 },
-}));

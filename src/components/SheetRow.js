@@ -2,10 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import { View } from 'react-native';
 
-import { createThemedStyles, radius } from '../theme';
+import { createThemedStyles, radius, SHEET_PADDING } from '../theme';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
-import { SHEET_PADDING } from './Sheet';
 
 /** A ListRow that spans the whole width of a sheet. */
 export function SheetRow(props) {

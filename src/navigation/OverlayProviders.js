@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useSyncExternalStore } from 'react';
 
 import { ConfirmProvider } from '../components/ConfirmProvider';
+import { SheetHost } from '../components/SheetHost';
 import { ToastProvider } from '../components/ToastProvider';
 import { getCurrentRoute, navigationRef } from './navigationRef';
 
@@ -17,7 +17,7 @@ export function OverlayProviders({ children }) {
   return (
     <ConfirmProvider>
       <ToastProvider isAtTop={isToastAtTop}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetHost>{children}</SheetHost>
       </ToastProvider>
     </ConfirmProvider>
   );

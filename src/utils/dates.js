@@ -2,38 +2,43 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameYear } from 'date-fns/isSameYear';
 
-// The phone's locale and time zone. Creating a formatter is slow, so each is created once.
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-const shortWeekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
-const longWeekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'long' });
-const dayFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
-const dayAndYearFormat = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
-
-export function formatTime(timestamp) {
-  return timeFormat.format(new Date(timestamp));
+/**
+ * Returns `formatTimestamp(timestamp)` in the phone's locale and time zone. A formatter is slow to create and keeps
+ * the zone of its creation, so it is reused until the phone's UTC offset changes.
+ */
+function createFormatter(options) {
+  let cache = null;
+  return function formatTimestamp(timestamp) {
+    const utcOffset = new Date().getTimezoneOffset();
+    if (cache?.utcOffset !== utcOffset)
+      cache = { utcOffset, formatter: new Intl.DateTimeFormat(undefined, options) };
+    return cache.formatter.format(new Date(timestamp));
+  };
 }
+
+export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
+export const formatShortWeekday = createFormatter({ weekday: 'short' });
+const formatLongWeekday = createFormatter({ weekday: 'long' });
+const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 /** "12 Dec", with the year when it is not the current one. */
 export function formatDate(timestamp, now) {
-  return (isSameYear(timestamp, now) ? dayFormat : dayAndYearFormat).format(new Date(timestamp));
+  return isSameYear(timestamp, now) ? formatDayAndMonth(timestamp) : formatFullDate(timestamp);
 }
 
 /** "Today", "Yesterday", a weekday within the past week, or a date. */
-export function formatDay(timestamp, now, weekdayFormat = longWeekdayFormat) {
+export function formatDay(timestamp, now, formatWeekday = formatLongWeekday) {
   const dayCount = differenceInCalendarDays(now, timestamp);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  return dayCount < 7 ? weekdayFormat.format(new Date(timestamp)) : formatDate(timestamp, now);
+  return dayCount < 7 ? formatWeekday(timestamp) : formatDate(timestamp, now);
 }
 
 /** The time for today, and otherwise the day in its short form. */
 export function formatRowTime(timestamp, now) {
   const isToday = differenceInCalendarDays(now, timestamp) <= 0;
-  return isToday ? formatTime(timestamp) : formatDay(timestamp, now, shortWeekdayFormat);
+  return isToday ? formatTime(timestamp) : formatDay(timestamp, now, formatShortWeekday);
 }
 
 /** "3 min", "2 h" or "4 d", rounded down, and at least "1 min". */

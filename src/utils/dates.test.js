@@ -1,8 +1,10 @@
-import { formatDay, formatDuration } from './dates';
+import { formatDay, formatDuration, formatTime } from './dates';
 import { formatWindowTimeLeft } from './replyWindow';
 
 const NOW = new Date(2026, 2, 10, 0, 5).getTime();
 const MINUTE_MS = 60_000;
+
+afterEach(() => jest.restoreAllMocks());
 
 test('ten minutes ago is Yesterday just after midnight', () => {
   expect(formatDay(NOW - 10 * MINUTE_MS, NOW)).toBe('Yesterday');
@@ -10,6 +12,19 @@ test('ten minutes ago is Yesterday just after midnight', () => {
 
 test('a date in another year names the year', () => {
   expect(formatDay(new Date(2025, 11, 12), NOW)).toContain('2025');
+});
+
+test('a time is formatted in the new time zone after the phone changes its zone', () => {
+  const { DateTimeFormat } = Intl;
+  function formatInZone(timeZone, utcOffset) {
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(utcOffset);
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((locale, options) => new DateTimeFormat('en-GB', { ...options, timeZone }));
+    return formatTime('2026-01-10T12:00:00Z');
+  }
+
+  expect([formatInZone('Asia/Tokyo', -540), formatInZone('Asia/Dubai', -240)]).toEqual(['21:00', '16:00']);
 });
 
 test.each([

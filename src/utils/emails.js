@@ -1,4 +1,4 @@
-export const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
+const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 
 /** react-hook-form rules and TextField props of an e-mail field. */
 export const EMAIL_RULES = {
