@@ -5,6 +5,8 @@ const PHONE_STYLES = `
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
   * { scrollbar-width: none; }
+  /* A covered screen keeps its layout. Otherwise FlashList measures its rows as 0 high and loads every page. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 `;
 
 // A browser scrolls even a clipping view to reveal a focused field, which displaces a sheet. A phone never does.

@@ -4,15 +4,16 @@ export function getFirstName(name) {
   return name.trim().split(/\s+/)[0];
 }
 
-/** The first character of the first and of the last word. Scripts without capitals get one character. */
+/**
+ * The first letter of the first and of the last word. Scripts without capitals get one letter, and a name
+ * without a letter gets its first character.
+ */
 export function getInitials(name) {
-  const firstCharacters = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => [...word][0] ?? '');
-  const [first] = firstCharacters;
+  const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  if (letters.length === 0) return [...name.trim()][0] ?? '';
+  const [first] = letters;
   const hasCase = first.toUpperCase() !== first.toLowerCase();
-  return (hasCase && firstCharacters.length > 1 ? first + firstCharacters.at(-1) : first).toUpperCase();
+  return (hasCase && letters.length > 1 ? first + letters.at(-1) : first).toUpperCase();
 }
 
 export function formatPhone(phone) {

@@ -1,5 +1,6 @@
 import { parseDigits } from 'libphonenumber-js/min';
 
+const ASCII_PATTERN = /^[ -~]*$/;
 // Latin, Hebrew and Arabic combining marks.
 const MARK_PATTERN = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
 // Characters that Unicode decomposition does not reduce to what people type for them.
@@ -9,6 +10,8 @@ const PHONE_PUNCTUATION_PATTERN = /[\s+()./\u2010-\u2015\u200e\u200f\u202a-\u202
 
 /** Lower case without accents. */
 export function foldText(text) {
+  // On Hermes, normalize() is a call into the platform, and a search folds every loaded name.
+  if (ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
