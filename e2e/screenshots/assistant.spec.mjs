@@ -45,6 +45,9 @@ defineScreenshots('assistant', async ({ page, themeName, capture }) => {
   await openConversation(page, 'Elif');
   await getButton(page, 'Teach').waitFor();
   await capture('assistant-escalated');
+  await getButton(page, 'Teach').click();
+  await capture('assistant-teach');
+  await getButton(page, 'Close').click();
   const request = { id: 'pending', status: 'pending', expiresAt: new Date(Date.now() + 60_000) };
   await page.route(/assistant-activity/, async (route) =>
     route.fulfill({ response: await route.fetch(), json: { request } }),

@@ -7,6 +7,7 @@ import {
   openApp,
   openConversation,
   openInbox,
+  openTab,
   pressAndHold,
 } from '../support/app.mjs';
 import { getField, openSettingsScreen, TEMPLATE_BUTTON_LABEL } from '../support/conversation.mjs';
@@ -118,7 +119,7 @@ defineScreenshots('conversation', async ({ page, themeName, capture }) => {
   await capture('conversation-error');
 });
 
-defineScreenshots('kept draft', async ({ page, themeName, capture }) => {
+defineScreenshots('saved draft', async ({ page, themeName, capture }) => {
   const studio = await createStudio({ isAssistantEnabled: false });
   const customer = studio.createCustomer();
   await customer.sendMessage(undefined, { kind: 'sticker', hoursAgo: 23.5 });
@@ -128,10 +129,46 @@ defineScreenshots('kept draft', async ({ page, themeName, capture }) => {
   await getRow(page, customer.name).click();
   await getComposer(page).fill('We are two streets away, next to the bakery. See you there!');
   await page.clock.fastForward('31:00');
-  await page.getByTestId('kept-draft').waitFor();
-  await capture('conversation-kept-draft');
+  await page.getByTestId('saved-draft').waitFor();
+  await capture('conversation-saved-draft');
   await getButton(page, TEMPLATE_BUTTON_LABEL).click();
   await capture('template-picker-empty');
+});
+
+defineScreenshots('conversation empty states', async ({ page, themeName, capture }) => {
+  const studio = await createStudio({ isAssistantEnabled: false });
+  const contact = await studio.admin.callApi('POST', '/contacts', {
+    name: 'Noah Petit',
+    phone: '+351912345678',
+  });
+  await openApp(page, studio.admin, { themeName });
+  await openTab(page, 'Settings');
+  for (const [title, name] of Object.entries({
+    'Quick replies': 'quick-replies',
+    Templates: 'templates',
+    Tags: 'tags',
+  })) {
+    await getButton(page, title).click();
+    await page.getByText(`No ${title.toLowerCase()} yet`).waitFor();
+    await capture(`${name}-empty`);
+    await getButton(page, 'Back').click();
+  }
+
+  await openTab(page, 'Leads');
+  await getButton(page, 'Conversation with Noah Petit').click();
+  await page.getByText('Send a template to start').waitFor();
+  await capture('conversation-empty');
+  await chooseMenuItem(page, 'Notes');
+  await capture('conversation-notes-empty');
+  await closeSheet(page);
+  await chooseMenuItem(page, 'Tags');
+  await capture('conversation-tags-empty');
+  await getButton(page, 'New tag').click();
+  await capture('conversation-tags-new');
+  await closeSheet(page);
+  await studio.admin.callApi('DELETE', `/contacts/${contact.id}`);
+  await getButton(page, 'Go back').waitFor();
+  await capture('conversation-deleted');
 });
 
 defineScreenshots('reply tools', async ({ page, themeName, capture }) => {
@@ -149,6 +186,9 @@ defineScreenshots('reply tools', async ({ page, themeName, capture }) => {
 
   await getButton(page, 'Tags').click();
   await capture('tags');
+  await page.context().setOffline(true);
+  await capture('tags-offline');
+  await page.context().setOffline(false);
   await getButton(page, 'Prenatal').click();
   await capture('tag-form');
   await closeSheet(page);

@@ -1,12 +1,5 @@
 import { getButton, getSheet, openConversation, openInbox } from '../support/app.mjs';
-import {
-  chooseFile,
-  FILES,
-  holdUploads,
-  sendCustomerFile,
-  sendFile,
-  writePaddedFile,
-} from '../support/media.mjs';
+import { chooseFile, FILES, holdUploads, sendCustomerFile, writePaddedFile } from '../support/media.mjs';
 import { defineScreenshots } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
 
@@ -43,10 +36,18 @@ defineScreenshots('media sending', async ({ page, themeName, capture }) => {
   await getButton(sheet, 'Send photo').click();
   await getButton(page, 'Open photo').waitFor();
   await holdUploads(page);
-  await sendFile(page, 'Document', FILES.pdf);
+  await getButton(page, 'Attach').click();
+  await chooseFile(page, 'Document', FILES.pdf);
+  await getButton(sheet, 'Send document').waitFor();
+  await capture('attach-preview-document');
+  await getButton(sheet, 'Send document').click();
+  await sheet.waitFor({ state: 'detached' });
   await capture('media-uploading');
   await getButton(page, 'Cancel upload').click();
   await capture('media-upload-cancelled');
+  await getButton(page, 'Discard message').click();
+  await capture('media-upload-discard');
+  await getButton(page, 'Discard').click();
 
   await getButton(page, 'Open photo').click();
   await capture('media-viewer-photo');

@@ -38,9 +38,9 @@ test('a sticker, a location, an unknown kind, a text and a reminder are five bub
   await expect(page.getByTestId('message')).toHaveText([
     /Automation.*Class at 10:00/,
     /Is it example.com\/map\?/,
-    /This message can’t be shown/,
-    /Location can’t be shown.*Rua Augusta 1/,
-    /Sticker can’t be shown/,
+    /This message can't be shown/,
+    /Location can't be shown.*Rua Augusta 1/,
+    /Sticker can't be shown/,
   ]);
   await expect(page.getByText('4 new messages')).toBeVisible();
   await expect(page.getByRole('link', { name: 'example.com/map' })).toBeVisible();

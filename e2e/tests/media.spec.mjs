@@ -50,7 +50,7 @@ function getPhoto(page) {
   return getButton(page, 'Open photo').getByRole('img');
 }
 
-test('a photo travels both ways and opens in the viewer', async ({ page, customerPage }) => {
+test('a photo is sent and received, and opens in the viewer', async ({ page, customerPage }) => {
   await sendFromCustomerPage(customerPage, FILES.photo);
   await expect(getPhoto(page)).toHaveJSProperty('naturalWidth', 720);
   await getButton(page, 'Open photo').click();
@@ -77,7 +77,7 @@ test('a double tap zooms a photo in the viewer', async ({ page, customer }) => {
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(page.viewportSize().width);
 });
 
-test('a video travels both ways and plays in the viewer', async ({ page, customerPage }) => {
+test('a video is sent and received, and plays in the viewer', async ({ page, customerPage }) => {
   await sendFromCustomerPage(customerPage, FILES.video);
   await getButton(page, 'Play video').click();
   await expect(page.locator('video')).toHaveJSProperty('ended', true);
@@ -89,7 +89,7 @@ test('a video travels both ways and plays in the viewer', async ({ page, custome
   await expect(received.getByLabel(FILES.video.name)).toHaveJSProperty('videoWidth', 480);
 });
 
-test('a PDF travels both ways with its name and content', async ({ page, customerPage }) => {
+test('a PDF is sent and received with its name and content', async ({ page, customerPage }) => {
   const { name, buffer } = FILES.pdf;
   await sendFromCustomerPage(customerPage, FILES.pdf);
   expect(await downloadByClick(page, getButton(page, `Open ${name}`))).toEqual({ name, buffer });
@@ -139,7 +139,7 @@ test('a cancelled upload survives a restart, and Retry sends it once', async ({ 
   await expect.poll(listReceivedBodies).toEqual(['It is on its way', 'Please sign']);
 });
 
-test('a thumbnail whose URL is refused recovers by itself', async ({ page, customer }) => {
+test('a thumbnail whose URL is refused loads from a renewed URL', async ({ page, customer }) => {
   await page.route(/\/thumbnail\?/, (route) => route.fulfill({ status: 403 }), { times: 1 });
 
   await sendCustomerFile(customer, 'image', FILES.photo);

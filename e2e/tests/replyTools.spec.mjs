@@ -62,7 +62,7 @@ test('a rejected template shows its reason, and is approved after an edit', asyn
   await expect(card).toHaveText([/Approved.*Reply to take it/]);
 });
 
-test('a slash filters the quick replies, and an emoji lands at the cursor', async ({ page }) => {
+test('a slash filters the quick replies, and an emoji is inserted at the cursor', async ({ page }) => {
   const { studio, customer } = await createCatalogueStudio();
   await customer.sendMessage('Where can I park?');
   await openConversationAs(page, studio.agent, customer);

@@ -2,8 +2,8 @@ import { api, buildListTags, CURSOR_PAGING } from './api';
 
 const LIST_TAGS = buildListTags('learnings');
 
-/** Takes a reviewed learning out of its former list at once, ahead of the refetch. */
-async function removeFromFormerList({ learning }, { dispatch, queryFulfilled }) {
+/** Removes a reviewed learning from the list of its previous status, before the refetch. */
+async function removeFromPreviousList({ learning }, { dispatch, queryFulfilled }) {
   // The caller reports a failure.
   const response = await queryFulfilled.catch(() => null);
   if (!response || response.data.status === learning.status) return;
@@ -36,7 +36,7 @@ const learningsApi = api.injectEndpoints({
         url: `/learnings/${learning.id}/${action}`,
         data: changes,
       }),
-      onQueryStarted: removeFromFormerList,
+      onQueryStarted: removeFromPreviousList,
       invalidatesTags: (result) => (result ? LIST_TAGS : []),
     }),
   }),

@@ -63,3 +63,22 @@ test('a failed save keeps the edited answer and shows the error', async () => {
   expect(screen.getByText('Only an admin can do that.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Answer')).toHaveDisplayValue('Only on the reformer.');
 });
+
+test('a retried learning keeps its id until it is edited', async () => {
+  const routes = {
+    'GET /learnings': buildPage([]),
+    'POST /learnings': () => Promise.reject({ code: 'ERR_NETWORK' }),
+  };
+  const { server } = await renderApp({ routes });
+  await navigateTo('Learnings');
+  await pressControl('button', 'Teach');
+  fireEvent.changeText(screen.getByLabelText('Question'), 'Showers?');
+
+  for (const answer of ['Yes.', 'Yes.', 'Yes, two.']) {
+    fireEvent.changeText(screen.getByLabelText('Answer'), answer);
+    await pressControl('button', 'Save for review');
+  }
+
+  const ids = server.listRequests('POST /learnings').map(({ data }) => data.id);
+  expect(ids.map((id) => id === ids[0])).toEqual([true, true, false]);
+});

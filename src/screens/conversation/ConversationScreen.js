@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, StackHeader } from '../../components/Screen';
+import { useSheetState } from '../../hooks/useSheetState';
 import { createThemedStyles } from '../../theme';
 import { AssistantActivity } from '../assistant/components/AssistantActivity';
 import { ComposerArea } from './components/ComposerArea';
@@ -14,15 +15,12 @@ import { ConversationSheets } from './components/ConversationSheets';
 import { Timeline } from './components/Timeline';
 import { TimelinePlaceholder } from './components/TimelinePlaceholder';
 import { TypingIndicator } from './components/TypingIndicator';
-import { useMarkRead } from './hooks/useMarkRead';
 import { useOpenConversation } from './hooks/useOpenConversation';
-import { useSheetState } from './hooks/useSheetState';
 
 function LoadedConversation({ conversation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { sheet, openSheet, closeSheet } = useSheetState();
-  useMarkRead(conversation.id);
 
   return (
     // The keyboard covers the bottom inset, which the composer already pads.

@@ -6,6 +6,7 @@ import { buildHttpError } from '../../testing/stubServer';
 
 const HOUR_MS = 3_600_000;
 const SEND_ROUTE = 'POST /conversations/conversation-1/messages';
+const UPDATE_ROUTE = 'PATCH /conversations/conversation-1';
 const TEMPLATE = {
   id: 'template-1',
   name: 'Follow up',
@@ -33,6 +34,23 @@ function getComposer() {
   return screen.getByPlaceholderText('Message');
 }
 
+async function sendText(text) {
+  fireEvent.changeText(getComposer(), text);
+  await pressControl('button', 'Send');
+}
+
+function scrollTimeline(offsetY) {
+  const size = { width: 390, height: 600 };
+  const nativeEvent = { contentOffset: { y: offsetY }, contentSize: size, layoutMeasurement: size };
+  fireEvent.scroll(screen.getByTestId('timeline'), { nativeEvent });
+}
+
+async function receiveMessage(server, body) {
+  server.sendEvent('message.created', buildMessage({ id: 'message-2', createdSequence: 101, body }));
+  server.sendEvent('conversation.updated', buildConversation({ unreadCount: 1 }));
+  await advanceTime(200);
+}
+
 test('the template button replaces the composer at the moment the window closes, and the draft stays', async () => {
   const closingTime = Date.now() + 5000;
   await renderConversation({ inboundAgeMs: 24 * HOUR_MS - 5000 });
@@ -44,10 +62,10 @@ test('the template button replaces the composer at the moment the window closes,
 
   expect(screen.queryByPlaceholderText('Message')).toBeNull();
   expect(screen.getByRole('button', { name: 'Window closed – send template' })).toBeOnTheScreen();
-  expect(screen.getByTestId('kept-draft')).toHaveTextContent(/See you at/);
+  expect(screen.getByTestId('saved-draft')).toHaveTextContent(/See you at/);
 });
 
-test('a window_closed answer keeps the draft and offers the templates', async () => {
+test('a window_closed response keeps the draft and offers the templates', async () => {
   const refuseMessage = () => Promise.reject(buildHttpError(409, 'window_closed'));
   await renderConversation({ routes: { [SEND_ROUTE]: refuseMessage } });
   fireEvent.changeText(getComposer(), 'See you at 18:00');
@@ -79,4 +97,52 @@ test('an emoji replaces the selected text, and the next one follows it', async (
   await pressControl('button', 'winking face');
 
   expect(getComposer()).toHaveDisplayValue('Hi 😀😉 Maya');
+});
+
+test('a message that arrives while the list is scrolled up is unread until it is shown', async () => {
+  const { server } = await renderConversation();
+  scrollTimeline(300);
+
+  await receiveMessage(server, 'Anyone there?');
+  expect(server.listRequests(UPDATE_ROUTE)).toEqual([]);
+  scrollTimeline(0);
+  await advanceTime();
+
+  expect(screen.getByText('Anyone there?')).toBeOnTheScreen();
+  expect(server.listRequests(UPDATE_ROUTE).map(({ data }) => data)).toEqual([{ readVersion: 102 }]);
+});
+
+test('a new message is deferred and counted while a send is in flight', async () => {
+  const { server } = await renderConversation({ routes: { [SEND_ROUTE]: () => new Promise(() => {}) } });
+  await sendText('One moment');
+  scrollTimeline(300);
+
+  await receiveMessage(server, 'Anyone there?');
+
+  expect(screen.getByRole('button', { name: 'Jump to latest, 1 new' })).toBeOnTheScreen();
+  expect(screen.queryByText('Anyone there?')).toBeNull();
+});
+
+test('a window_closed response to Retry offers the templates', async () => {
+  const handleSend = jest
+    .fn()
+    .mockRejectedValueOnce({ code: 'ERR_NETWORK' })
+    .mockRejectedValueOnce(buildHttpError(409, 'window_closed'));
+  await renderConversation({ routes: { [SEND_ROUTE]: handleSend } });
+  await sendText('See you at 18:00');
+
+  await pressControl('button', 'Retry');
+
+  expect(await screen.findByRole('button', { name: 'Follow up' })).toBeOnTheScreen();
+});
+
+test('an unsent message is discarded after a confirmation', async () => {
+  await renderConversation({ routes: { [SEND_ROUTE]: () => Promise.reject({ code: 'ERR_NETWORK' }) } });
+  await sendText('See you at 18:00');
+
+  await pressControl('button', 'Discard message');
+  expect(screen.getByText('See you at 18:00', { includeHiddenElements: true })).toBeOnTheScreen();
+  await pressControl('button', 'Discard');
+
+  expect(screen.queryByText('See you at 18:00')).toBeNull();
 });

@@ -1,5 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { compareMessages } from '../../store/messages/entities';
+
 const GROUP_INTERVAL_MS = 5 * 60 * 1000;
 
 function areGrouped(older, newer) {
@@ -18,6 +20,13 @@ function findFirstUnreadMessage(messages, { count, version }) {
   )[count - 1];
 }
 
+/** Messages in flight stay the newest. One that failed to send sorts by its time, before any later reply. */
+function sortMessages(messages) {
+  const isInFlight = ({ isUnsent, status }) => isUnsent && status !== 'failed';
+  const settledMessages = messages.filter((message) => !isInFlight(message));
+  return [...messages.filter(isInFlight), ...settledMessages.sort(compareMessages)];
+}
+
 /** Messages and notes as `[{message} or {note}]`, newest first. The messages keep their order. */
 function mergeEntries(messages, notes, hasOlderPage) {
   const entries = [];
@@ -30,14 +39,14 @@ function mergeEntries(messages, notes, hasOlderPage) {
 }
 
 /**
- * Turns `messages` and `notes` (each newest first) into list items (newest first): bubbles that know where their
- * group starts and ends, notes, a separator before each day, and a divider before the `unreadRange`.
+ * Turns `messages` and `notes` (each newest first) into list items (newest first): messages with `isGroupStart`
+ * and `isGroupEnd`, notes, a separator before each day, and a divider before the `unreadRange`.
  */
 export function buildTimelineItems({ messages, notes = [], hasOlderPage = false, unreadRange }) {
   const firstUnreadMessage = unreadRange && findFirstUnreadMessage(messages, unreadRange);
   const items = [];
   let previousTimestamp = null;
-  for (const { message, note } of mergeEntries(messages, notes, hasOlderPage).reverse()) {
+  for (const { message, note } of mergeEntries(sortMessages(messages), notes, hasOlderPage).reverse()) {
     const { id, createdAt } = message ?? note;
     if (!previousTimestamp || !isSameDay(previousTimestamp, createdAt)) {
       items.push({ type: 'day', key: `day:${id}`, timestamp: createdAt });

@@ -65,7 +65,7 @@ test('each day starts with a separator', () => {
   expect(listKeys({ messages })).toEqual(['m1440', 'day', 'm1', 'day']);
 });
 
-test('the unread divider stays in place when newer messages arrive', () => {
+test('the unread divider keeps its position when newer messages arrive', () => {
   const messages = [4, 3, 2, 1].map((minute) => buildMessageAt(minute));
 
   expect(listKeys({ messages, unreadRange: { count: 2, version: 3 } })).toEqual([
@@ -86,4 +86,13 @@ test.each([
     'm1',
     'day',
   ]);
+});
+
+test.each([
+  ['queued', ['m1', 'm2', 'day']],
+  ['failed', ['m2', 'm1', 'day']],
+])('a %s unsent message and a later reply are ordered as %j', (status, expectedKeys) => {
+  const messages = [buildMessageAt(1, { isUnsent: true, status }), buildMessageAt(2)];
+
+  expect(listKeys({ messages })).toEqual(expectedKeys);
 });

@@ -20,7 +20,7 @@ function ViewerContent({ media, onShare }) {
   const { url, loadCount, hasFailed, renewUrl, handleError, handleLoad } = useRenewableUrl(media, 'url');
   const isVideo = media.kind === 'video';
   if (hasFailed) {
-    const title = isVideo ? 'This video couldn’t be played' : 'This photo couldn’t be loaded';
+    const title = isVideo ? "This video couldn't be played" : "This photo couldn't be loaded";
     return <ViewerNotice title={title} onRetry={renewUrl} onShare={onShare} />;
   }
   if (isVideo) return <VideoPlayback key={loadCount} url={url} onError={handleError} />;

@@ -1,6 +1,5 @@
 import { formatFileSize, KIND_NOUNS } from './fileLabels';
 
-export const MAX_CAPTION_LENGTH = 1024;
 export const MAX_SIZE_BYTES = { image: 5_000_000, video: 16_000_000, document: 100_000_000 };
 
 async function convertToJpeg(mediaService, { uri, fileName }) {
@@ -16,8 +15,8 @@ export async function prepareAttachment(mediaService, pickedFile) {
   return { ...file, fileName: file.fileName ?? '', sizeBytes: await mediaService.getFileSize(file.uri) };
 }
 
-/** Returns why the attachment can't be sent, in the user's words, or null. */
-export function findSizeProblem({ kind, sizeBytes }) {
+/** Returns the user-facing error for a `sizeBytes` of 0 or past the limit of `kind`, or null. */
+export function getSizeError({ kind, sizeBytes }) {
   const noun = KIND_NOUNS[kind];
   if (sizeBytes === 0) return `This ${noun} is empty.`;
   if (sizeBytes <= MAX_SIZE_BYTES[kind]) return null;

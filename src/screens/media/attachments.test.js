@@ -1,7 +1,7 @@
-import { findSizeProblem, prepareAttachment } from './attachments';
+import { getSizeError, prepareAttachment } from './attachments';
 import { describeFile } from './fileLabels';
 
-test('a 9 MB HEIC photo is judged by the size of its JPEG', async () => {
+test('a 9 MB HEIC photo is validated by the size of its JPEG', async () => {
   const sizes = { 'file:///IMG_1.HEIC': 9_000_000, 'file:///converted.jpg': 800_000 };
   const mediaService = {
     convertPhoto: async () => ({ uri: 'file:///converted.jpg', width: 1536, height: 2048 }),
@@ -12,7 +12,7 @@ test('a 9 MB HEIC photo is judged by the size of its JPEG', async () => {
   const attachment = await prepareAttachment(mediaService, pickedFile);
 
   expect(attachment).toMatchObject({ fileName: 'IMG_1.jpg', mimeType: 'image/jpeg', sizeBytes: 800_000 });
-  expect(findSizeProblem(attachment)).toBeNull();
+  expect(getSizeError(attachment)).toBeNull();
 });
 
 test.each([
@@ -21,8 +21,8 @@ test.each([
   ['document', 100_000_000, null],
   ['document', 250_000_000, 'This document is 250 MB. The limit is 100 MB.'],
   ['document', 0, 'This document is empty.'],
-])('a %s of %d bytes has the problem %p', (kind, sizeBytes, expectedProblem) => {
-  expect(findSizeProblem({ kind, sizeBytes })).toBe(expectedProblem);
+])('a %s of %d bytes has the size error %p', (kind, sizeBytes, expectedError) => {
+  expect(getSizeError({ kind, sizeBytes })).toBe(expectedError);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-export const KIND_NOUNS = { image: 'photo', video: 'video', audio: 'voice note', document: 'document' };
+export const KIND_NOUNS = { image: 'photo', video: 'video', document: 'document' };
 
 /** In decimal units, rounded up so that a file past a limit never reads as the limit itself. */
 export function formatFileSize(sizeBytes) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigateTo, pressControl, renderApp } from '../../testing/renderApp';
 import { buildConversation, buildMessage } from '../../testing/samples';
@@ -27,6 +27,7 @@ function createMediaService() {
     createUploadPart: jest.fn(async () => 'content'),
     deleteAttachment: jest.fn(),
     openSettings: jest.fn(),
+    startAudio: jest.fn(() => ({ release: jest.fn() })),
   };
 }
 
@@ -35,7 +36,7 @@ async function renderConversation({ messages = [buildMessage()] } = {}) {
   const { server } = await renderApp({
     conversations: [buildConversation()],
     messages,
-    routes: { 'POST /media': STORED_PDF, [SEND_ROUTE]: confirmMessage },
+    routes: { 'POST /media': STORED_PDF, 'GET /media/media-1': STORED_PHOTO, [SEND_ROUTE]: confirmMessage },
     services: { media },
   });
   await navigateTo('Conversation', { conversationId: 'conversation-1' });
@@ -58,14 +59,14 @@ test('a document is sent with its caption', async () => {
   expect(screen.getByRole('button', { name: 'Open Timetable.pdf' })).toBeOnTheScreen();
 });
 
-test('a denied camera permission explains itself and opens the settings', async () => {
+test('a denied camera permission shows a notice that opens the settings', async () => {
   const { media } = await renderConversation();
   media.pickFile.mockRejectedValue({ code: 'camera_denied' });
 
   await chooseSource('Camera');
   await pressControl('button', 'Open settings');
 
-  expect(screen.getByText('Foyer can’t use the camera')).toBeOnTheScreen();
+  expect(screen.getByText("Foyer can't use the camera")).toBeOnTheScreen();
   expect(media.openSettings).toHaveBeenCalled();
 });
 
@@ -76,7 +77,7 @@ test('a caption past 1,024 characters is refused with the limit', async () => {
   fireEvent.changeText(screen.getByLabelText('Caption'), 'a'.repeat(1025));
   await pressControl('button', 'Send document');
 
-  expect(screen.getByText('A caption holds 1,024 characters. Remove 1 to send it.')).toBeOnTheScreen();
+  expect(screen.getByText('The limit is 1,024 characters. Remove 1.')).toBeOnTheScreen();
   expect(media.storeAttachment).not.toHaveBeenCalled();
 });
 
@@ -86,4 +87,25 @@ test('a photo opens in the viewer', async () => {
   await pressControl('button', 'Open photo');
 
   expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});
+
+test('Back from the preview lists the sources again', async () => {
+  await renderConversation();
+  await chooseSource('Document');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Back' }).at(-1));
+
+  expect(await screen.findByRole('button', { name: 'Library' })).toBeOnTheScreen();
+});
+
+test('a voice note that fails during playback can be played again', async () => {
+  const voiceNote = buildMessage({ kind: 'audio', media: { ...STORED_PDF, kind: 'audio' } });
+  const { media } = await renderConversation({ messages: [voiceNote] });
+  await pressControl('button', 'Play voice note');
+  const [, reportStatus] = media.startAudio.mock.lastCall;
+
+  act(() => reportStatus({ isLoaded: true, playing: true, currentTime: 1, duration: 8 }));
+  act(() => reportStatus({ error: 'Source error', duration: 8 }));
+
+  expect(screen.getByRole('button', { name: 'Play voice note' })).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ export function getSlashQuery(draft) {
   return draft.match(COMMAND_PATTERN)?.[2] ?? null;
 }
 
-/** Adds `body` to the end of `draft`, in place of a slash command if there is one. */
+/** Adds `body` to the end of `draft`, replacing a slash command if there is one. */
 export function insertQuickReply(draft, body) {
   const start = draft.replace(COMMAND_PATTERN, '$1');
   return /\S$/.test(start) ? `${start} ${body}` : start + body;
@@ -15,10 +15,10 @@ export function insertQuickReply(draft, body) {
 
 /** Shortcuts that start with `query` come first, then any other match in a shortcut or a text. */
 export function filterQuickReplies(quickReplies, query) {
-  const needle = foldText(query.trim().replace(/^\//, ''));
-  const isPrefixMatch = ({ shortcut }) => foldText(shortcut).startsWith(needle);
+  const foldedQuery = foldText(query.trim().replace(/^\//, ''));
+  const isPrefixMatch = ({ shortcut }) => foldText(shortcut).startsWith(foldedQuery);
   const matches = quickReplies.filter(({ shortcut, body }) =>
-    foldText(`${shortcut} ${body}`).includes(needle),
+    foldText(`${shortcut} ${body}`).includes(foldedQuery),
   );
   return [...matches.filter(isPrefixMatch), ...matches.filter((match) => !isPrefixMatch(match))];
 }

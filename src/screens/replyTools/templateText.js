@@ -44,7 +44,7 @@ export function appendVariable(bodyText) {
   return `${bodyText}${separator}{{${countVariables(bodyText) + 1}}}`;
 }
 
-/** The user's words for what is wrong with a new template's text, or undefined. */
+/** The user-facing error for a new template's `bodyText`, or undefined. */
 export function getTemplateTextError(bodyText) {
   if (bodyText.trim() === '') return 'Write the message.';
   if (/\{\{|\}\}/.test(bodyText.replace(PLACEHOLDER_PATTERN, ' '))) {

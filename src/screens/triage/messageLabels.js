@@ -7,10 +7,10 @@ export const SYSTEM_SENDERS = {
   automation: { label: 'Automation', icon: Zap, tone: 'neutral' },
 };
 
-const KIND_LABELS = {
+export const KIND_LABELS = {
   image: 'Photo',
   video: 'Video',
-  audio: 'Voice message',
+  audio: 'Voice note',
   document: 'Document',
   unsupported: 'Unsupported message',
 };

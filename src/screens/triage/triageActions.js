@@ -6,11 +6,11 @@ function describeSubject(conversations) {
   return conversations.length === 1 ? 'Conversation' : `${conversations.length} conversations`;
 }
 
-/** One update per earlier value of `field`, which gives each conversation its own value back. */
+/** One update per previous value of `field`, which restores that value in each conversation. */
 function buildUndoUpdates(conversations, field, newValue) {
-  const earlierValues = new Set(conversations.map((conversation) => conversation[field]));
-  earlierValues.delete(newValue);
-  return [...earlierValues].map((value) => ({
+  const previousValues = new Set(conversations.map((conversation) => conversation[field]));
+  previousValues.delete(newValue);
+  return [...previousValues].map((value) => ({
     ids: listIds(conversations.filter((conversation) => conversation[field] === value)),
     changes: { [field]: value },
   }));

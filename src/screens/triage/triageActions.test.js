@@ -7,7 +7,7 @@ function runAction(actionName, ...actionArguments) {
   return performAction.mock.calls[0][0];
 }
 
-test('undoing a bulk assignment gives each conversation its own assignee back', () => {
+test('undoing a bulk assignment restores the assignee of each conversation', () => {
   const conversations = [
     buildConversation({ id: 'a', assigneeId: null }),
     buildConversation({ id: 'b', assigneeId: 'ana' }),

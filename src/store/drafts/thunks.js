@@ -73,12 +73,12 @@ export function postUnsentMessage(id) {
     const { conversationId, content, attachment } = message;
     dispatch(unsentMessageChanged({ id, status: 'queued', errorCode: null }));
     try {
-      // An upload runs outside the conversation's order, so that it holds back no later message.
+      // An upload runs outside the conversation's order, so that it blocks no later message.
       const mediaFields = attachment && { mediaId: await dispatch(ensureUploaded(message)) };
       const data = { ...content, ...mediaFields, id };
       const config = { method: 'POST', url: `/conversations/${conversationId}/messages`, data };
       dispatchInEpoch(messagesReceived([await runInOrder(conversationId, () => request(config))]));
-      // After a reset the response is discarded, but the message is sent all the same.
+      // After a reset the response is discarded, but the server has the message.
       dispatch(unsentMessageRemoved(id));
       return null;
     } catch (error) {

@@ -6,7 +6,7 @@ function removeTyping(state, { conversationId, memberId }) {
   return state.filter((entry) => entry.conversationId !== conversationId || entry.memberId !== memberId);
 }
 
-/** Who is typing where: `[{conversationId, memberId, frameId}]`, where `frameId` identifies the latest frame. */
+/** The typing members: `[{conversationId, memberId, frameId}]`, where `frameId` identifies the latest frame. */
 export const typingSlice = createSlice({
   name: 'typing',
   initialState: [],

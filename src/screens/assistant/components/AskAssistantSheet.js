@@ -1,46 +1,48 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
-import { InlineError } from '../../../components/InlineError';
 import { Sheet } from '../../../components/Sheet';
-import { useSheetDiscardGuard } from '../../../components/SheetContext';
+import { SheetForm } from '../../../components/SheetForm';
 import { Text } from '../../../components/Text';
 import { FormField } from '../../../components/TextField';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getLengthError } from '../../../utils/textValidation';
 import { useAskAssistant } from '../hooks/useAskAssistant';
 import { useAssistantStatus } from '../hooks/useAssistantStatus';
 import { SwitchedOffNotice } from './SwitchedOffNotice';
 
 const MAX_INSTRUCTION_LENGTH = 500;
-const INSTRUCTION_RULES = {
-  maxLength: { value: MAX_INSTRUCTION_LENGTH, message: `Keep it to ${MAX_INSTRUCTION_LENGTH} characters.` },
+const INSTRUCTION_RULES = { validate: (text) => getLengthError(text, MAX_INSTRUCTION_LENGTH) };
+const ERROR_MESSAGES = {
+  assistant_paused: 'Someone has just paused the assistant.',
+  assistant_busy: 'The assistant is already writing a reply.',
 };
 
 function AskAssistantForm({ conversationId, pauseLabel, onAsked }) {
-  const isOnline = useIsOnline();
   const isPaused = pauseLabel !== null;
-  const { submitRequest, errorMessage } = useAskAssistant({ conversationId, isPaused, onAsked });
-  const { control, handleSubmit, formState } = useForm({
-    mode: 'onChange',
-    defaultValues: { instruction: '' },
-  });
-  const instruction = useWatch({ control, name: 'instruction' });
-  useSheetDiscardGuard(formState.isDirty);
+  const requestReply = useAskAssistant({ conversationId, isPaused });
+  const form = useForm({ mode: 'onChange', defaultValues: { instruction: '' } });
+  const instruction = useWatch({ control: form.control, name: 'instruction' }).trim();
+  const characterCount = [...instruction].length;
 
   return (
-    <View style={styles.form}>
+    <SheetForm
+      form={form}
+      submitLabel={isPaused ? 'Resume and ask' : 'Ask to reply'}
+      submitIcon={Sparkles}
+      errorMessages={ERROR_MESSAGES}
+      onSubmit={() => requestReply(instruction).then(onAsked)}
+    >
       {isPaused && <Badge label={pauseLabel} icon={Pause} tone="warning" style={styles.badge} />}
       <Text variant="secondary" color="textSecondary">
         {isPaused
-          ? 'The assistant can’t reply while it’s paused. Resume it and ask?'
+          ? "The assistant can't reply while it's paused. Resume it and ask?"
           : 'It replies to the customer now, from your approved answers and classes.'}
       </Text>
       <FormField
-        control={control}
+        control={form.control}
         name="instruction"
         rules={INSTRUCTION_RULES}
         label="Instruction (optional)"
@@ -48,20 +50,12 @@ function AskAssistantForm({ conversationId, pauseLabel, onAsked }) {
         hint="The customer never sees this. Leave it blank to answer their last question."
         multiline
         accessory={
-          <Text variant="caption" color={formState.errors.instruction ? 'error' : 'textMuted'}>
-            {`${instruction.length} / ${MAX_INSTRUCTION_LENGTH}`}
+          <Text variant="caption" color={characterCount > MAX_INSTRUCTION_LENGTH ? 'error' : 'textMuted'}>
+            {`${characterCount} / ${MAX_INSTRUCTION_LENGTH}`}
           </Text>
         }
       />
-      <InlineError message={errorMessage} />
-      <Button
-        label={isPaused ? 'Resume and ask' : 'Ask to reply'}
-        icon={Sparkles}
-        isLoading={formState.isSubmitting}
-        disabled={!isOnline}
-        onPress={handleSubmit(submitRequest)}
-      />
-    </View>
+    </SheetForm>
   );
 }
 
@@ -82,4 +76,4 @@ export function AskAssistantSheet({ isOpen, conversation, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: 14 }, badge: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start' } });

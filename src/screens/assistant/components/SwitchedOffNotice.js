@@ -17,7 +17,7 @@ export function SwitchedOffNotice() {
       title="Off for the whole studio"
       message={
         isAdmin
-          ? 'The assistant isn’t replying in any conversation.'
+          ? "The assistant isn't replying in any conversation."
           : 'An admin can switch it on in Settings.'
       }
       actionLabel="Switch on for the studio"

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
 import { useIsBefore, useServerTime } from '../../../hooks/useServerTime';
-import { selectIsAssistantEnabled } from '../selectors';
 import { formatPauseLabel } from '../pauseLabel';
+import { selectIsAssistantEnabled } from '../selectors';
 
 /** Returns `{status, label}`. `status` is 'active', 'paused' or 'off', and changes when a pause ends. */
 export function useAssistantStatus({ assistantPausedUntil }) {

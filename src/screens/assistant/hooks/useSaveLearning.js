@@ -1,12 +1,9 @@
-import { useState } from 'react';
-
 import { useCreateLearningMutation } from '../../../api/learningsApi';
-import { useServices } from '../../../services/ServicesContext';
+import { useRequestId } from '../../../hooks/useRequestId';
 
-/** Returns `saveLearning({question, answer})`. Every try has the same id, so a retry saves one learning. */
+/** Returns `saveLearning({question, answer})`, which resolves to the pending learning. */
 export function useSaveLearning(sourceMessageId) {
-  const { createId } = useServices();
-  const [id] = useState(createId);
+  const getRequestId = useRequestId();
   const [createLearning] = useCreateLearningMutation();
-  return ({ question, answer }) => createLearning({ id, sourceMessageId, question, answer }).unwrap();
+  return (values) => createLearning({ id: getRequestId(values), sourceMessageId, ...values }).unwrap();
 }

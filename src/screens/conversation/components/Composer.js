@@ -43,7 +43,7 @@ export function Composer({ conversation, openSheet }) {
           <Input
             ref={inputRef}
             label="Message"
-            placeholder={isOnline ? 'Message' : 'You’re offline'}
+            placeholder={isOnline ? 'Message' : "You're offline"}
             multiline
             readOnly={!isOnline}
             aria-disabled={!isOnline}

@@ -10,7 +10,7 @@ import { createThemedStyles } from '../../../theme';
 import { getContactShortName } from '../../../utils/names';
 import { getWindowEnd } from '../../../utils/replyWindow';
 import { Composer } from './Composer';
-import { KeptDraft } from './KeptDraft';
+import { SavedDraft } from './SavedDraft';
 
 // Keeps a sentence that starts with an Arabic or Hebrew name in left-to-right order.
 const LEFT_TO_RIGHT_MARK = '\u200e';
@@ -18,10 +18,10 @@ const LEFT_TO_RIGHT_MARK = '\u200e';
 function ClosedWindowNotice({ conversation, onPress }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const reason = conversation.lastInboundAt ? 'last wrote more than 24 hours ago' : 'hasn’t written yet';
+  const reason = conversation.lastInboundAt ? 'last wrote more than 24 hours ago' : "hasn't written yet";
   return (
     <View style={styles.notice}>
-      <KeptDraft conversationId={conversation.id} />
+      <SavedDraft conversationId={conversation.id} />
       <Text
         variant="secondary"
         color="textSecondary"
@@ -32,6 +32,7 @@ function ClosedWindowNotice({ conversation, onPress }) {
         icon={LayoutTemplate}
         disabled={!isOnline}
         onPress={onPress}
+        style={styles.button}
       />
     </View>
   );
@@ -55,5 +56,7 @@ export function ComposerArea({ conversation, openSheet }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   area: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  // The label fits one line at 320 points.
+  button: { paddingHorizontal: 4 },
   notice: { gap: 10, paddingHorizontal: 12, paddingTop: 12 },
 }));

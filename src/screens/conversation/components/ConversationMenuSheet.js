@@ -22,7 +22,7 @@ export function ConversationMenuSheet({ isOpen, conversation, openSheet, onClose
   const isOnline = useIsOnline();
   const { pinned, archived, needsAttention, contactId } = conversation;
 
-  function closeAfter(action) {
+  function createClosingHandler(action) {
     return () => {
       onClose();
       action();
@@ -45,7 +45,7 @@ export function ConversationMenuSheet({ isOpen, conversation, openSheet, onClose
       label: 'Mark handled',
       icon: CircleCheck,
       tone: 'success',
-      onPress: closeAfter(() => triage.markHandled([conversation])),
+      onPress: createClosingHandler(() => triage.markHandled([conversation])),
     },
     { label: 'Assign', icon: UserRoundPlus, onPress: () => openSheet('assign') },
     { label: 'Tags', icon: TagIcon, onPress: () => openSheet('tags') },
@@ -55,20 +55,25 @@ export function ConversationMenuSheet({ isOpen, conversation, openSheet, onClose
     {
       label: 'Contact',
       icon: ContactRound,
-      onPress: closeAfter(() => navigation.navigate('Contact', { contactId }, { pop: true })),
+      onPress: createClosingHandler(() => navigation.navigate('Contact', { contactId }, { pop: true })),
     },
-    { label: 'Mark unread', icon: MessageSquareDot, tone: 'neutral', onPress: closeAfter(markUnread) },
+    {
+      label: 'Mark unread',
+      icon: MessageSquareDot,
+      tone: 'neutral',
+      onPress: createClosingHandler(markUnread),
+    },
     {
       label: pinned ? 'Unpin' : 'Pin',
       icon: Pin,
       tone: 'neutral',
-      onPress: closeAfter(() => triage.setPinned([conversation], !pinned)),
+      onPress: createClosingHandler(() => triage.setPinned([conversation], !pinned)),
     },
     {
       label: archived ? 'Unarchive' : 'Archive',
       icon: Archive,
       tone: 'neutral',
-      onPress: closeAfter(toggleArchived),
+      onPress: createClosingHandler(toggleArchived),
     },
   ].filter(Boolean);
 

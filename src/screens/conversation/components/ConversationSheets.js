@@ -29,7 +29,7 @@ const SHEETS = {
   tags: ({ conversation, ...props }) => <TagsSheet conversations={[conversation]} {...props} />,
 };
 
-/** A sheet is mounted from the first time that it opens, so opening a conversation pays for none. */
+/** A sheet is mounted from the first time that it opens, so opening a conversation mounts none. */
 export function ConversationSheets({ conversation, sheet, openSheet, closeSheet }) {
   return Object.entries(sheet.params).map(([name, params]) => {
     const SheetComponent = SHEETS[name];

@@ -11,10 +11,11 @@ import { createThemedStyles, radius } from '../../../theme';
 import { formatTime } from '../../../utils/dates';
 import { playSelectionHaptic } from '../../../utils/haptics';
 import { SYSTEM_SENDERS } from '../../triage/messageLabels';
-import { MessageContent } from './MessageContent';
+import { MEDIA_KINDS, MessageContent } from './MessageContent';
 import { MessageFailure } from './MessageFailure';
 import { StatusTicks } from './StatusTicks';
 
+const MAX_WIDTH = '82%';
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Message actions' }];
 
 function SenderLabel({ message }) {
@@ -36,8 +37,11 @@ export const MessageBubble = memo(function MessageBubble({ message, isGroupStart
   const [isNew] = useState(useIsRecent(message.createdAt));
   const entranceStyle = useEntranceStyle({ trigger: isNew, offsetY: 12 });
   const isOutbound = message.direction === 'out';
+  const hasMedia = MEDIA_KINDS.includes(message.kind);
 
   function showActions() {
+    // Every action needs a text.
+    if (!message.body) return;
     playSelectionHaptic();
     openSheet('messageActions', { message });
   }
@@ -52,14 +56,15 @@ export const MessageBubble = memo(function MessageBubble({ message, isGroupStart
       ]}
     >
       <Pressable
-        // A text bubble is one element for a screen reader. Other kinds hold controls of their own.
-        accessible={message.kind === 'text'}
+        // A bubble is one element for a screen reader, unless it contains controls.
+        accessible={!hasMedia && !message.payment}
         accessibilityActions={LONG_PRESS_ACTIONS}
         onAccessibilityAction={showActions}
         onLongPress={showActions}
         delayLongPress={350}
         style={({ pressed }) => [
           styles.bubble,
+          hasMedia && styles.mediaBubble,
           styles[message.senderType],
           isOutbound ? styles.outboundTail : styles.inboundTail,
           pressed && styles.pressed,
@@ -88,7 +93,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   outbound: { alignItems: 'flex-end' },
   groupStart: { marginTop: 8 },
   grouped: { marginTop: 3 },
-  bubble: { maxWidth: '82%', gap: 2, paddingHorizontal: 13, paddingVertical: 8, borderRadius: radius.bubble },
+  bubble: {
+    maxWidth: MAX_WIDTH,
+    gap: 2,
+    paddingHorizontal: 13,
+    paddingVertical: 8,
+    borderRadius: radius.bubble,
+  },
+  mediaBubble: { width: MAX_WIDTH, maxWidth: 374 },
   inboundTail: { borderBottomLeftRadius: radius.bubbleTail },
   outboundTail: { borderBottomRightRadius: radius.bubbleTail },
   pressed: { opacity: 0.8 },

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { MediaMessageContent } from '../../media/components/MediaMessageContent';
 import { PaymentMessageCard } from '../../payments/components/PaymentMessageCard';
 
-const MEDIA_KINDS = ['image', 'video', 'audio', 'document'];
+export const MEDIA_KINDS = ['image', 'video', 'audio', 'document'];
 const UNSUPPORTED_LABELS = {
   sticker: 'Sticker',
   location: 'Location',
@@ -27,7 +27,7 @@ function UnsupportedNotice({ originalKind }) {
         variant="secondary"
         color="textMuted"
         style={styles.noticeText}
-      >{`${label} can’t be shown in Foyer`}</Text>
+      >{`${label} can't be shown in Foyer`}</Text>
     </View>
   );
 }

@@ -1,14 +1,12 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { postUnsentMessage } from '../../../store/drafts/thunks';
-import { retryFailedMessage } from '../../../store/messages/thunks';
+import { useFailedMessage } from '../hooks/useFailedMessage';
 
 // For failures that have no text from the provider.
 const FAILURE_REASONS = {
@@ -27,22 +25,9 @@ const FAILURE_REASONS = {
 };
 
 export function MessageFailure({ message, onWindowClosed }) {
-  const dispatch = useDispatch();
-  const showError = useErrorToast();
   const isOnline = useIsOnline();
-  const [isRetrying, setIsRetrying] = useState(false);
+  const { isRetrying, retryMessage, discardMessage } = useFailedMessage(message, onWindowClosed);
   const reason = message.errorText || FAILURE_REASONS[message.errorCode];
-
-  async function retryMessage() {
-    setIsRetrying(true);
-    try {
-      await dispatch(message.isUnsent ? postUnsentMessage(message.id) : retryFailedMessage(message.id));
-    } catch (error) {
-      showError(error);
-      if (error.code === 'window_closed') onWindowClosed();
-    }
-    setIsRetrying(false);
-  }
 
   return (
     <View style={styles.failure}>
@@ -58,18 +43,29 @@ export function MessageFailure({ message, onWindowClosed }) {
         disabled={!isOnline}
         onPress={retryMessage}
       />
+      {message.isUnsent && (
+        <IconButton
+          label="Discard message"
+          icon={Trash}
+          size={18}
+          color="textSecondary"
+          onPress={discardMessage}
+          style={styles.discard}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   failure: {
-    maxWidth: '92%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     marginTop: -4,
     marginBottom: -8,
   },
+  discard: { marginLeft: -6, marginRight: -8 },
   reason: { flexShrink: 1 },
 });

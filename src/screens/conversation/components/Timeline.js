@@ -9,6 +9,7 @@ import { PagingFooter } from '../../../components/PagingFooter';
 import { selectTimeline } from '../../../store/messages/selectors';
 import { olderPageRequested } from '../../../store/messages/slice';
 import { createThemedStyles } from '../../../theme';
+import { useMarkRead } from '../hooks/useMarkRead';
 import { useTimelineItems } from '../hooks/useTimelineItems';
 import { useTimelineScroll } from '../hooks/useTimelineScroll';
 import { MessageBubble } from './MessageBubble';
@@ -40,9 +41,10 @@ export function Timeline({ conversation, openSheet }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const conversationId = conversation.id;
-  const { listRef, items, isScrolledUp, heldCount, handleScroll, scrollToLatest } = useTimelineScroll(
+  const { listRef, items, isScrolledUp, deferredCount, handleScroll, scrollToLatest } = useTimelineScroll(
     useTimelineItems(conversation),
   );
+  useMarkRead(conversationId, { hasDeferredMessages: deferredCount > 0 });
   const paging = useSelector((state) => selectPaging(state, conversationId), shallowEqual);
   const loadOlderPage = () => dispatch(olderPageRequested({ conversationId }));
 
@@ -66,7 +68,7 @@ export function Timeline({ conversation, openSheet }) {
   if (items.length === 0) return <TimelinePlaceholder conversationId={conversationId} />;
   return (
     <>
-      {/* Inverted, so that an older page is appended at the far end and the scroll position holds. */}
+      {/* Inverted, so that an older page is appended at the far end and the scroll position is stable. */}
       <FlatList
         ref={listRef}
         testID="timeline"
@@ -85,7 +87,7 @@ export function Timeline({ conversation, openSheet }) {
         contentContainerStyle={styles.content}
         ListFooterComponent={<PagingFooter {...paging} onRetry={loadOlderPage} />}
       />
-      {isScrolledUp && <JumpToLatestButton count={heldCount} onPress={scrollToLatest} />}
+      {isScrolledUp && <JumpToLatestButton count={deferredCount} onPress={scrollToLatest} />}
     </>
   );
 }

@@ -22,11 +22,11 @@ export function UnreadDivider({ count }) {
   const styles = useStyles();
   return (
     <View style={styles.divider}>
-      <View style={styles.rule} />
+      <View style={styles.line} />
       <Text variant="caption" weight="semibold" color="primary">
         {formatQuantity(count, 'new message')}
       </Text>
-      <View style={styles.rule} />
+      <View style={styles.line} />
     </View>
   );
 }
@@ -41,5 +41,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   divider: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 10 },
-  rule: { flex: 1, height: 1, backgroundColor: colors.border },
+  line: { flex: 1, height: 1, backgroundColor: colors.border },
 }));

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 /**
  * Edits the `text` of an input together with its cursor. Spread `inputProps` on the input.
- * `selection` is controlled only until the next edit or move: Android's keyboard fights a controlled one.
+ * `selection` is controlled only until the next edit or move: Android's keyboard conflicts with a controlled one.
  */
 export function useCursor(text, setText) {
   const rangeRef = useRef(null);

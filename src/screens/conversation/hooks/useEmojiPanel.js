@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 
-/** The emoji panel and the keyboard of the input in `inputRef` take turns. */
+/** The emoji panel and the keyboard of the input in `inputRef` are mutually exclusive. */
 export function useEmojiPanel(inputRef) {
   const isOnline = useIsOnline();
   const isScreenFocused = useIsFocused();

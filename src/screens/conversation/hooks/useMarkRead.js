@@ -17,18 +17,18 @@ function selectReadVersion(state, conversationId) {
   return isVisible && conversation?.unreadCount > 0 ? conversation.version : null;
 }
 
-/** Marks the conversation read while it is on screen in the foreground. */
-export function useMarkRead(conversationId) {
+/** Marks the conversation read while it is on screen in the foreground, unless `hasDeferredMessages`. */
+export function useMarkRead(conversationId, { hasDeferredMessages }) {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
+  const isEnabled = useIsFocused() && !hasDeferredMessages;
   const readVersion = useSelector((state) => selectReadVersion(state, conversationId));
 
   useEffect(() => {
-    if (!isFocused || readVersion === null) return undefined;
+    if (!isEnabled || readVersion === null) return undefined;
     // A success changes readVersion, which stops the interval.
     const reportRead = () => dispatch(updateConversations([conversationId], { readVersion })).catch(() => {});
     reportRead();
     const timer = setInterval(reportRead, RETRY_DELAY_MS);
     return () => clearInterval(timer);
-  }, [dispatch, conversationId, isFocused, readVersion]);
+  }, [dispatch, conversationId, isEnabled, readVersion]);
 }

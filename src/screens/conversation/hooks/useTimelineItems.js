@@ -9,7 +9,7 @@ import {
 import { buildTimelineItems } from '../timelineItems';
 import { useNotes } from './useNotes';
 
-/** What was unread when the screen opened, so that the divider stays in place once it is read. */
+/** The unread `{count, version}` when the screen opened, so that the divider remains once they are read. */
 function useUnreadRange(conversation) {
   const isCurrent = useSelector((state) => selectIsTimelineCurrent(state, conversation.id));
   const [range, setRange] = useState(null);

@@ -1,12 +1,19 @@
 import { Sheet } from '../../../components/Sheet';
 import { useAttachmentPicker } from '../hooks/useAttachmentPicker';
-import { AttachmentPreview } from './AttachmentPreview';
+import { AttachmentForm } from './AttachmentForm';
 import { AttachmentSources } from './AttachmentSources';
 
 function AttachSteps({ conversation, onSent }) {
-  const { attachment, ...picker } = useAttachmentPicker();
+  const { attachment, clearAttachment, ...picker } = useAttachmentPicker();
   if (!attachment) return <AttachmentSources {...picker} />;
-  return <AttachmentPreview conversationId={conversation.id} attachment={attachment} onSent={onSent} />;
+  return (
+    <AttachmentForm
+      conversationId={conversation.id}
+      attachment={attachment}
+      onSent={onSent}
+      onBack={clearAttachment}
+    />
+  );
 }
 
 export function AttachSheet({ isOpen, conversation, onClose }) {

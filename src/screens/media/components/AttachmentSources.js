@@ -33,10 +33,10 @@ function CameraDeniedNotice() {
   return (
     <View role="alert" aria-live="polite" style={styles.notice}>
       <Text variant="headline" color="warning">
-        Foyer can’t use the camera
+        Foyer can't use the camera
       </Text>
       <Text variant="secondary">
-        Allow camera access in your phone’s settings, or choose from the library.
+        Allow camera access in your phone's settings, or choose from the library.
       </Text>
       <Button
         label="Open settings"
@@ -49,13 +49,13 @@ function CameraDeniedNotice() {
   );
 }
 
-export function AttachmentSources({ busySource, problem, isCameraDenied, pickAttachment }) {
+export function AttachmentSources({ busySource, errorMessage, isCameraDenied, pickAttachment }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   return (
     <>
       {isCameraDenied && <CameraDeniedNotice />}
-      <InlineError message={problem} style={styles.problem} />
+      <InlineError message={errorMessage} style={styles.error} />
       {Object.entries(SOURCES).map(([source, rowProps]) => (
         <SheetRow
           key={source}
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => {
   const panel = { marginBottom: 8, padding: 14, borderRadius: radius.input };
   return {
     notice: { ...panel, gap: 4, backgroundColor: colors.warningContainer },
-    problem: { ...panel, backgroundColor: colors.errorContainer },
+    error: { ...panel, backgroundColor: colors.errorContainer },
     action: { alignSelf: 'flex-start', marginTop: 6 },
   };
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import { Keyboard } from 'react-native';
 
 import { Touchable } from '../../../components/Touchable';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -12,7 +13,12 @@ import { VoiceNote } from './VoiceNote';
 function ViewerButton({ label, message, ...props }) {
   const navigation = useNavigation();
   const { media, body, createdAt } = message;
-  const openViewer = () => navigation.navigate('MediaViewer', { media, caption: body, createdAt });
+
+  function openViewer() {
+    Keyboard.dismiss();
+    navigation.navigate('MediaViewer', { media, caption: body, createdAt });
+  }
+
   return <Touchable label={label} onPress={openViewer} {...props} />;
 }
 
@@ -29,7 +35,7 @@ function Photo({ message, cardStyle, onLongPress }) {
         icon={ImageOff}
         tone="neutral"
         title="Photo"
-        detail={isOnline ? 'Didn’t load. Tap to try again' : 'Loads when you’re back online'}
+        detail={isOnline ? "Didn't load. Tap to try again" : "Loads when you're back online"}
         label="Load photo again"
         onPress={isOnline ? renewUrl : undefined}
         onLongPress={onLongPress}

@@ -6,11 +6,10 @@ import { useRetryMediaDownloadMutation } from '../../../api/mediaApi';
 import { Icon } from '../../../components/Icon';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { KIND_LABELS } from '../../triage/messageLabels';
 import { MAX_SIZE_BYTES } from '../attachments';
 import { formatFileSize } from '../fileLabels';
 import { FileCard } from './FileCard';
-
-const TITLES = { image: 'Photo', video: 'Video', audio: 'Voice note', document: 'Document' };
 
 function FailedDownload({ media, ...props }) {
   const isOnline = useIsOnline();
@@ -21,7 +20,7 @@ function FailedDownload({ media, ...props }) {
     <FileCard
       icon={CloudAlert}
       tone="error"
-      detail="Didn’t arrive. Tap to try again"
+      detail="Didn't arrive. Tap to try again"
       label="Retry download"
       trailing={<Icon icon={RotateCw} size={18} color="primary" />}
       isBusy={isLoading}
@@ -32,9 +31,12 @@ function FailedDownload({ media, ...props }) {
   );
 }
 
-/** An inbound file that the server does not have: on its way, failed, too large or deleted. */
+/** An inbound file that the server does not have: pending, failed, too large or deleted. */
 export function UnavailableMedia({ message: { kind, media }, cardStyle, onLongPress }) {
-  const cardProps = { title: (kind === 'document' && media?.fileName) || TITLES[kind], style: cardStyle };
+  const cardProps = {
+    title: (kind === 'document' && media?.fileName) || KIND_LABELS[kind],
+    style: cardStyle,
+  };
   if (media?.status === 'failed')
     return <FailedDownload media={media} onLongPress={onLongPress} {...cardProps} />;
   if (media?.status === 'pending')

@@ -10,7 +10,7 @@ export function ViewerNotice({ title, onRetry, onShare }) {
   return (
     <View role="alert" style={styles.notice}>
       <Text variant="headline" color="onMedia" align="center">
-        {isOnline ? title : 'You’re offline. This will load as soon as you’re back online.'}
+        {isOnline ? title : "You're offline. This will load as soon as you're back online."}
       </Text>
       {isOnline && (
         <View style={styles.actions}>

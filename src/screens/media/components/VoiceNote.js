@@ -23,7 +23,7 @@ function UnplayableVoiceNote({ media, ...props }) {
       icon={Mic}
       tone="primary"
       title="Voice note"
-      detail="This phone can’t play it here. Open it in another app"
+      detail="This phone can't play it here. Open it in another app"
       label="Open voice note in another app"
       trailing={<Icon icon={Share} size={18} color="primary" />}
       isBusy={isSharing}

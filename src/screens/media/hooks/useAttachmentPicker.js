@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { useServices } from '../../../services/ServicesContext';
-import { findSizeProblem, prepareAttachment } from '../attachments';
+import { getSizeError, prepareAttachment } from '../attachments';
 
-const UNREADABLE_MESSAGE = 'That file couldn’t be opened. Try another one.';
-const NO_CAMERA_MESSAGE = 'The camera couldn’t take that. Try again, or choose from the library.';
+const UNREADABLE_MESSAGE = "That file couldn't be opened. Try another one.";
+const NO_CAMERA_MESSAGE = "The camera couldn't take that. Try again, or choose from the library.";
 
-/** The state holds at most one of `busySource`, `attachment`, `problem` and `isCameraDenied`. */
+/** The state has at most one of `busySource`, `attachment`, `errorMessage` and `isCameraDenied`. */
 export function useAttachmentPicker() {
   const { media } = useServices();
   const [state, setState] = useState({});
@@ -16,13 +16,13 @@ export function useAttachmentPicker() {
     try {
       const pickedFile = await media.pickFile(source);
       const attachment = pickedFile && (await prepareAttachment(media, pickedFile));
-      const problem = attachment && findSizeProblem(attachment);
-      setState(problem ? { problem } : { attachment });
+      const errorMessage = attachment && getSizeError(attachment);
+      setState(errorMessage ? { errorMessage } : { attachment });
     } catch (error) {
-      const problem = source.endsWith('Camera') ? NO_CAMERA_MESSAGE : UNREADABLE_MESSAGE;
-      setState(error.code === 'camera_denied' ? { isCameraDenied: true } : { problem });
+      const errorMessage = source.endsWith('Camera') ? NO_CAMERA_MESSAGE : UNREADABLE_MESSAGE;
+      setState(error.code === 'camera_denied' ? { isCameraDenied: true } : { errorMessage });
     }
   }
 
-  return { ...state, pickAttachment };
+  return { ...state, pickAttachment, clearAttachment: () => setState({}) };
 }

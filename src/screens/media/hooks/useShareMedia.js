@@ -17,7 +17,7 @@ export function useShareMedia(media) {
     try {
       await services.media.shareFile(media, getFreshUrl);
     } catch {
-      const message = 'Couldn’t download the file. Check your connection.';
+      const message = "Couldn't download the file. Check your connection.";
       showToast({ message, actionLabel: 'Retry', onAction: shareMedia });
     }
     setIsSharing(false);

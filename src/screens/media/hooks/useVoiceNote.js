@@ -17,15 +17,18 @@ export function useVoiceNote(mediaId) {
 
   useEffect(() => {
     if (!url) return undefined;
+    let hasLoaded = false;
     let isEnded = false;
     const player = services.media.startAudio(url, (status) => {
       const { error, didJustFinish, isLoaded, playing, currentTime, duration } = status;
       if (isEnded) return;
       isEnded = Boolean(error) || didJustFinish;
       if (isEnded) {
-        setPlayback({ phase: error ? 'unplayable' : 'idle', currentTime: 0, duration });
+        // An error after loading is a lost connection or an expired URL, so Play stays available.
+        setPlayback({ phase: error && !hasLoaded ? 'unplayable' : 'idle', currentTime: 0, duration });
         setUrl(null);
       } else if (isLoaded) {
+        hasLoaded = true;
         setPlayback({ phase: playing ? 'playing' : 'paused', currentTime, duration });
       }
     });

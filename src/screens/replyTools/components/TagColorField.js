@@ -39,7 +39,8 @@ const centeredCircle = { alignItems: 'center', justifyContent: 'center', borderR
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  // The margin fits all the targets on one line at 320 points.
+  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', marginHorizontal: -14 },
   target: { ...centeredCircle, width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
   swatch: { ...centeredCircle, width: 30, height: 30 },
 });

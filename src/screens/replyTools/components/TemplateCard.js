@@ -30,7 +30,7 @@ export function TemplateCard({ template, onEdit }) {
   function handleDelete() {
     confirmDelete({
       title: `Delete “${template.name}”?`,
-      message: 'Your team won’t be able to send it. Messages already sent stay.',
+      message: "Your team won't be able to send it. Messages already sent stay.",
       sendRequest: () => deleteTemplate(template.id),
     });
   }

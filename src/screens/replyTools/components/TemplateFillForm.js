@@ -28,7 +28,7 @@ export function TemplateFillForm({ template, conversation, onSent, onBack }) {
 
   // The bubble shows the outcome, with Retry after a failure.
   function sendTemplate() {
-    // The button can be tapped again while the sheet slides away.
+    // The button still receives taps during the sheet's closing animation.
     if (lengthError || isSentRef.current) return;
     isSentRef.current = true;
     playActionHaptic();

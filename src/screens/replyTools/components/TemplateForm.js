@@ -68,7 +68,7 @@ export function TemplateForm({ item, onSaved }) {
         control={form.control}
         name="language"
         label="Language"
-        hint="The text’s language code, such as en, es or pt_BR."
+        hint="The text's language code, such as en, es or pt_BR."
         autoCapitalize="none"
         autoCorrect={false}
         rules={LANGUAGE_RULES}

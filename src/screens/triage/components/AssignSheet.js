@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { Avatar } from '../../../components/Avatar';
 import { Sheet } from '../../../components/Sheet';
 import { OptionRow } from '../../../components/SheetRow';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectActiveMembers } from '../../../store/directory/selectors';
 import { selectMemberId } from '../../../store/session/selectors';
 import { getFirstName } from '../../../utils/names';
@@ -12,6 +13,7 @@ const AVATAR_SIZE = 36;
 
 export function AssignSheet({ isOpen, conversations, onClose, onAssigned = onClose }) {
   const { setAssignee } = useTriageActions();
+  const isOnline = useIsOnline();
   const memberId = useSelector(selectMemberId);
   const members = useSelector(selectActiveMembers);
 
@@ -38,6 +40,7 @@ export function AssignSheet({ isOpen, conversations, onClose, onAssigned = onClo
           isChecked={
             conversations.length > 0 && conversations.every(({ assigneeId }) => assigneeId === option.id)
           }
+          disabled={!isOnline}
           onPress={() => chooseOption(option)}
         />
       ))}

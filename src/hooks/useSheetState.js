@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-/** One open sheet at a time. Its `params` outlive closing, so that its content stays while it slides away. */
+/** One open sheet at a time. Its `params` persist, so that it renders during its closing animation. */
 export function useSheetState() {
   const [sheet, setSheet] = useState({ name: null, params: {} });
   const openSheet = useCallback((name, params) => {

@@ -12,7 +12,7 @@ import { createThemedStyles, radius } from '../../../theme';
 import { useCopyText } from '../hooks/useCopyText';
 
 /** The draft while the reply window is closed. It returns to the message box when the customer writes. */
-export function KeptDraft({ conversationId }) {
+export function SavedDraft({ conversationId }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -28,7 +28,7 @@ export function KeptDraft({ conversationId }) {
 
   const buttonProps = { size: 18, color: 'textSecondary' };
   return (
-    <View testID="kept-draft" style={styles.draft}>
+    <View testID="saved-draft" style={styles.draft}>
       <View style={styles.texts}>
         <Text variant="caption" weight="semibold" color="textSecondary">
           Your draft is saved
