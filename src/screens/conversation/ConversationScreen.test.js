@@ -34,6 +34,10 @@ function getComposer() {
   return screen.getByPlaceholderText('Message');
 }
 
+function failAfter(delayMs) {
+  return new Promise((resolve, reject) => setTimeout(reject, delayMs, { code: 'ERR_NETWORK' }));
+}
+
 async function sendText(text) {
   fireEvent.changeText(getComposer(), text);
   await pressControl('button', 'Send');
@@ -145,4 +149,25 @@ test('an unsent message is discarded after a confirmation', async () => {
   await pressControl('button', 'Discard');
 
   expect(screen.queryByText('See you at 18:00')).toBeNull();
+});
+
+test('a pending read report is not repeated', async () => {
+  const { server } = await renderConversation({ routes: { [UPDATE_ROUTE]: () => failAfter(12_000) } });
+  await receiveMessage(server, 'Anyone there?');
+
+  await advanceTime(13_000);
+
+  expect(server.listRequests(UPDATE_ROUTE)).toHaveLength(1);
+});
+
+test('a send that fails after the member has left shows a toast that opens the conversation', async () => {
+  await renderConversation({ routes: { [SEND_ROUTE]: () => failAfter(2000) } });
+  await sendText('See you at 18:00');
+  await pressControl('button', 'Back');
+
+  await advanceTime(2000);
+  expect(screen.getByText("Your reply to Maya Lindqvist wasn't sent")).toBeOnTheScreen();
+  await pressControl('button', 'Open');
+
+  expect(screen.getByText('Not sent: No connection')).toBeOnTheScreen();
 });

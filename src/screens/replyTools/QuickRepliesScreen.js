@@ -4,6 +4,7 @@ import { useListQuickRepliesQuery } from '../../api/replyToolsApi';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ManagedListScreen } from '../../components/ManagedListScreen';
+import { collapseWhitespace } from './collapseWhitespace';
 import { QuickReplyForm } from './components/QuickReplyForm';
 
 export function QuickRepliesScreen() {
@@ -24,7 +25,7 @@ export function QuickRepliesScreen() {
               key={quickReply.id}
               label={`/${quickReply.shortcut}`}
               labelColor="primary"
-              description={quickReply.body}
+              description={collapseWhitespace(quickReply.body)}
               hasChevron
               onPress={() => editItem(quickReply)}
             />

@@ -1,4 +1,5 @@
 import { getLengthError } from '../../utils/textValidation';
+import { collapseWhitespace } from './collapseWhitespace';
 
 export const MAX_TEMPLATE_LENGTH = 1024;
 const MAX_VARIABLE_COUNT = 10;
@@ -12,16 +13,11 @@ function countVariables(bodyText) {
   return Math.max(0, ...listVariableNumbers(bodyText));
 }
 
-/** The channel refuses line breaks, tabs and runs of spaces in a variable. */
-export function normalizeVariable(value) {
-  return value.trim().replace(/\s+/g, ' ');
-}
-
 /** The text as `[{text, isVariable}]`. A variable without a value keeps its placeholder. */
 export function splitTemplate(bodyText, values = []) {
   return bodyText.split(PLACEHOLDER_PATTERN).map((part, index) => {
     if (index % 2 === 0) return { text: part, isVariable: false };
-    return { text: normalizeVariable(values[part - 1] ?? '') || `{{${part}}}`, isVariable: true };
+    return { text: collapseWhitespace(values[part - 1] ?? '') || `{{${part}}}`, isVariable: true };
   });
 }
 
@@ -36,7 +32,7 @@ export function getVariableContext(bodyText, number) {
   const parts = bodyText.split(PLACEHOLDER_PATTERN);
   const index = parts.findIndex((part, partIndex) => partIndex % 2 === 1 && Number(part) === number);
   const [wordsBefore] = parts[index - 1].match(/(\S+\s+){0,3}\S*$/);
-  return normalizeVariable(`${wordsBefore}…`);
+  return collapseWhitespace(`${wordsBefore}…`);
 }
 
 export function appendVariable(bodyText) {

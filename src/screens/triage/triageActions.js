@@ -1,9 +1,18 @@
+import { getContactTitle } from '../../utils/names';
+
 function listIds(conversations) {
   return conversations.map(({ id }) => id);
 }
 
 function describeSubject(conversations) {
   return conversations.length === 1 ? 'Conversation' : `${conversations.length} conversations`;
+}
+
+/** A request can fail after the member has opened another conversation, so this names its subject. */
+function describeFailure(conversations, verb) {
+  const subject =
+    conversations.length === 1 ? getContactTitle(conversations[0]) : describeSubject(conversations);
+  return `Couldn't ${verb} ${subject}. Check your connection.`;
 }
 
 /** One update per previous value of `field`, which restores that value in each conversation. */
@@ -16,49 +25,53 @@ function buildUndoUpdates(conversations, field, newValue) {
   }));
 }
 
-/** Each action takes conversations and calls `performAction({update, message?, undoUpdates?})`. */
+/** Each action takes conversations and calls `performAction({update, failureMessage, message?, undoUpdates?})`. */
 export function createTriageActions(performAction) {
-  function applyChanges(conversations, changes, message, undoUpdates) {
-    performAction({ update: { ids: listIds(conversations), changes }, message, undoUpdates });
+  function applyChanges(conversations, changes, { verb = 'update', message, undoUpdates } = {}) {
+    const update = { ids: listIds(conversations), changes };
+    performAction({ update, failureMessage: describeFailure(conversations, verb), message, undoUpdates });
   }
 
-  function setField(conversations, field, value, message) {
-    applyChanges(conversations, { [field]: value }, message, buildUndoUpdates(conversations, field, value));
+  function setField(conversations, field, value, { verb, outcome }) {
+    const message = `${describeSubject(conversations)} ${outcome}`;
+    const undoUpdates = buildUndoUpdates(conversations, field, value);
+    applyChanges(conversations, { [field]: value }, { verb, message, undoUpdates });
   }
 
   return {
     setPinned(conversations, isPinned) {
-      setField(
-        conversations,
-        'pinned',
-        isPinned,
-        `${describeSubject(conversations)} ${isPinned ? 'pinned' : 'unpinned'}`,
-      );
+      const labels = isPinned ? { verb: 'pin', outcome: 'pinned' } : { verb: 'unpin', outcome: 'unpinned' };
+      setField(conversations, 'pinned', isPinned, labels);
     },
     setArchived(conversations, isArchived) {
-      const outcome = isArchived ? 'archived' : 'moved to Inbox';
-      setField(conversations, 'archived', isArchived, `${describeSubject(conversations)} ${outcome}`);
+      const labels = isArchived
+        ? { verb: 'archive', outcome: 'archived' }
+        : { verb: 'unarchive', outcome: 'moved to Inbox' };
+      setField(conversations, 'archived', isArchived, labels);
     },
     /** `assigneeId` null unassigns. */
     setAssignee(conversations, assigneeId, assigneeName) {
-      const outcome = assigneeId ? `assigned to ${assigneeName}` : 'unassigned';
-      setField(conversations, 'assigneeId', assigneeId, `${describeSubject(conversations)} ${outcome}`);
+      const labels = assigneeId
+        ? { verb: 'assign', outcome: `assigned to ${assigneeName}` }
+        : { verb: 'unassign', outcome: 'unassigned' };
+      setField(conversations, 'assigneeId', assigneeId, labels);
     },
     setTag(conversations, tagId, isApplied) {
-      applyChanges(conversations, { [isApplied ? 'addTagIds' : 'removeTagIds']: [tagId] });
+      const changes = { [isApplied ? 'addTagIds' : 'removeTagIds']: [tagId] };
+      applyChanges(conversations, changes, { verb: isApplied ? 'tag' : 'untag' });
     },
     markRead(conversations) {
       // Versions are studio-wide, so the highest one covers everything that these rows showed.
       const readVersion = Math.max(...conversations.map(({ version }) => version));
       const unreadIds = listIds(conversations.filter(({ unreadCount }) => unreadCount > 0));
       const undoUpdates = unreadIds.length > 0 ? [{ ids: unreadIds, changes: { markUnread: true } }] : [];
-      applyChanges(conversations, { readVersion }, 'Marked as read', undoUpdates);
+      applyChanges(conversations, { readVersion }, { message: 'Marked as read', undoUpdates });
     },
     markUnread(conversations) {
-      applyChanges(conversations, { markUnread: true }, 'Marked as unread');
+      applyChanges(conversations, { markUnread: true }, { message: 'Marked as unread' });
     },
     markHandled(conversations) {
-      applyChanges(conversations, { markHandled: true }, 'Marked as handled');
+      applyChanges(conversations, { markHandled: true }, { message: 'Marked as handled' });
     },
   };
 }

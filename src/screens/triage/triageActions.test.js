@@ -27,3 +27,12 @@ test('undoing Mark read marks only the conversations that were unread', () => {
     { ids: ['a'], changes: { markUnread: true } },
   ]);
 });
+
+test.each([
+  [1, "Couldn't archive Maya Lindqvist. Check your connection."],
+  [3, "Couldn't archive 3 conversations. Check your connection."],
+])('the failure message for %d archived conversations is %j', (count, expectedMessage) => {
+  const conversations = Array(count).fill(buildConversation());
+
+  expect(runAction('setArchived', conversations, true).failureMessage).toBe(expectedMessage);
+});

@@ -51,8 +51,11 @@ export function sendMessage(conversationId, content) {
   };
 }
 
-/** Resolves once the file at `uri` is stored and the message is shown. The upload continues from there. */
-export function sendAttachment(conversationId, { uri, ...attachment }, caption) {
+/**
+ * Resolves once the file at `uri` is stored and the message is shown. The upload then continues, and
+ * `onResult` receives null on success, or the ApiError.
+ */
+export function sendAttachment(conversationId, { uri, ...attachment }, caption, onResult) {
   return async (dispatch, getState, { services }) => {
     const id = services.createId();
     const message = buildUnsentMessage(getState(), id, conversationId, {
@@ -61,7 +64,7 @@ export function sendAttachment(conversationId, { uri, ...attachment }, caption) 
     });
     await services.media.storeAttachment(id, uri);
     dispatch(unsentMessageAdded({ ...message, attachment }));
-    dispatch(postUnsentMessage(id));
+    dispatch(postUnsentMessage(id)).then(onResult);
   };
 }
 

@@ -21,7 +21,7 @@ export function Composer({ conversation, openSheet }) {
   const isOnline = useIsOnline();
   const inputRef = useRef(null);
   const { text, setText, sendText, lengthError, canSend } = useComposer({
-    conversationId: conversation.id,
+    conversation,
     onWindowClosed: () => openSheet('templates'),
   });
   const { insertText, replaceText, inputProps } = useCursor(text, setText);

@@ -5,12 +5,15 @@ import { selectDraftText } from '../../../store/drafts/selectors';
 import { sendMessage, setDraftText } from '../../../store/drafts/thunks';
 import { playActionHaptic } from '../../../utils/haptics';
 import { getLengthError, MAX_TEXT_LENGTH } from '../../../utils/textValidation';
+import { useSendFailureToast } from './useSendFailureToast';
 import { useTypingReport } from './useTypingReport';
 
-export function useComposer({ conversationId, onWindowClosed }) {
+export function useComposer({ conversation, onWindowClosed }) {
+  const conversationId = conversation.id;
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const reportTyping = useTypingReport(conversationId);
+  const reportSendResult = useSendFailureToast(conversation);
   const text = useSelector((state) => selectDraftText(state, conversationId));
   const body = text.trim();
   const lengthError = getLengthError(body, MAX_TEXT_LENGTH);
@@ -24,7 +27,9 @@ export function useComposer({ conversationId, onWindowClosed }) {
     playActionHaptic();
     const result = dispatch(sendMessage(conversationId, { kind: 'text', body }));
     setText('');
-    if ((await result)?.code === 'window_closed') onWindowClosed();
+    const error = await result;
+    reportSendResult(error);
+    if (error?.code === 'window_closed') onWindowClosed();
   }
 
   return { text, setText, sendText, lengthError, canSend: isOnline && body !== '' && !lengthError };

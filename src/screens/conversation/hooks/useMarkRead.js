@@ -25,10 +25,18 @@ export function useMarkRead(conversationId, { hasDeferredMessages }) {
 
   useEffect(() => {
     if (!isEnabled || readVersion === null) return undefined;
-    // A success changes readVersion, which stops the interval.
-    const reportRead = () => dispatch(updateConversations([conversationId], { readVersion })).catch(() => {});
+    let timer;
+    let isActive = true;
+    // A retry waits for the failure, because pending requests delay the member's other updates.
+    function reportRead() {
+      dispatch(updateConversations([conversationId], { readVersion })).catch(() => {
+        if (isActive) timer = setTimeout(reportRead, RETRY_DELAY_MS);
+      });
+    }
     reportRead();
-    const timer = setInterval(reportRead, RETRY_DELAY_MS);
-    return () => clearInterval(timer);
+    return () => {
+      isActive = false;
+      clearTimeout(timer);
+    };
   }, [dispatch, conversationId, isEnabled, readVersion]);
 }

@@ -8,7 +8,7 @@ function AttachSteps({ conversation, onSent }) {
   if (!attachment) return <AttachmentSources {...picker} />;
   return (
     <AttachmentForm
-      conversationId={conversation.id}
+      conversation={conversation}
       attachment={attachment}
       onSent={onSent}
       onBack={clearAttachment}

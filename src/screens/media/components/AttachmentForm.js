@@ -9,6 +9,7 @@ import { sendAttachment } from '../../../store/drafts/thunks';
 import { MIN_TARGET_SIZE } from '../../../theme';
 import { playActionHaptic } from '../../../utils/haptics';
 import { getLengthError } from '../../../utils/textValidation';
+import { useSendFailureToast } from '../../conversation/hooks/useSendFailureToast';
 import { KIND_NOUNS } from '../fileLabels';
 import { AttachmentPreview } from './AttachmentPreview';
 
@@ -16,8 +17,9 @@ const MAX_CAPTION_LENGTH = 1024;
 const CAPTION_RULES = { validate: (caption) => getLengthError(caption, MAX_CAPTION_LENGTH) };
 const STORAGE_ERROR = { message: "The file couldn't be saved for sending. Free some storage and try again." };
 
-export function AttachmentForm({ conversationId, attachment, onSent, onBack }) {
+export function AttachmentForm({ conversation, attachment, onSent, onBack }) {
   const dispatch = useDispatch();
+  const reportSendResult = useSendFailureToast(conversation);
   const form = useForm({ defaultValues: { caption: '' }, mode: 'onChange' });
   const { isSubmitSuccessful } = form.formState;
 
@@ -26,7 +28,7 @@ export function AttachmentForm({ conversationId, attachment, onSent, onBack }) {
     if (isSubmitSuccessful) return;
     playActionHaptic();
     try {
-      await dispatch(sendAttachment(conversationId, attachment, caption.trim()));
+      await dispatch(sendAttachment(conversation.id, attachment, caption.trim(), reportSendResult));
       onSent();
     } catch {
       form.setError('root', STORAGE_ERROR);

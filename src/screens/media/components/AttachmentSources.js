@@ -33,10 +33,10 @@ function CameraDeniedNotice() {
   return (
     <View role="alert" aria-live="polite" style={styles.notice}>
       <Text variant="headline" color="warning">
-        Foyer can't use the camera
+        {"Foyer can't use the camera"}
       </Text>
       <Text variant="secondary">
-        Allow camera access in your phone's settings, or choose from the library.
+        {"Allow camera access in your phone's settings, or choose from the library."}
       </Text>
       <Button
         label="Open settings"

@@ -8,6 +8,7 @@ import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { Text } from '../../../components/Text';
+import { collapseWhitespace } from '../collapseWhitespace';
 import { filterQuickReplies } from '../quickReplySearch';
 import { EditablePicker, EditableRow } from './EditablePicker';
 import { QuickReplyForm } from './QuickReplyForm';
@@ -36,7 +37,7 @@ function QuickReplyList({ quickReplies, onChoose, onEdit }) {
           item={quickReply}
           label={`/${quickReply.shortcut}`}
           labelColor="primary"
-          description={quickReply.body}
+          description={collapseWhitespace(quickReply.body)}
           onPress={() => onChoose(quickReply)}
           onEdit={onEdit}
         />

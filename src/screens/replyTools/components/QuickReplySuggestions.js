@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, MIN_TARGET_SIZE, SCREEN_PADDING } from '../../../theme';
+import { collapseWhitespace } from '../collapseWhitespace';
 
 /** The quick replies that match a slash command, above the message box. */
 export function QuickReplySuggestions({ quickReplies, onChoose }) {
@@ -21,7 +22,7 @@ export function QuickReplySuggestions({ quickReplies, onChoose }) {
           {`/${item.shortcut}`}
         </Text>
         <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.body}>
-          {item.body}
+          {collapseWhitespace(item.body)}
         </Text>
       </Touchable>
     );

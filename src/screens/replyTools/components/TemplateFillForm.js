@@ -10,14 +10,17 @@ import { sendMessage } from '../../../store/drafts/thunks';
 import { playActionHaptic } from '../../../utils/haptics';
 import { getFirstName } from '../../../utils/names';
 import { getLengthError } from '../../../utils/textValidation';
-import { fillTemplate, getVariableContext, MAX_TEMPLATE_LENGTH, normalizeVariable } from '../templateText';
+import { useSendFailureToast } from '../../conversation/hooks/useSendFailureToast';
+import { collapseWhitespace } from '../collapseWhitespace';
+import { fillTemplate, getVariableContext, MAX_TEMPLATE_LENGTH } from '../templateText';
 import { FieldAction } from './FieldAction';
 import { TemplateText } from './TemplateText';
 
-const VARIABLE_RULES = { validate: (value) => normalizeVariable(value) !== '' || 'Fill this in.' };
+const VARIABLE_RULES = { validate: (value) => value.trim() !== '' || 'Fill this in.' };
 
 export function TemplateFillForm({ template, conversation, onSent, onBack }) {
   const dispatch = useDispatch();
+  const reportSendResult = useSendFailureToast(conversation);
   const { bodyText, variableCount } = template;
   const form = useForm({ defaultValues: { variables: Array(variableCount).fill('') } });
   const values = useWatch({ control: form.control, name: 'variables' });
@@ -32,8 +35,10 @@ export function TemplateFillForm({ template, conversation, onSent, onBack }) {
     if (lengthError || isSentRef.current) return;
     isSentRef.current = true;
     playActionHaptic();
-    const variables = values.map(normalizeVariable);
-    dispatch(sendMessage(conversation.id, { kind: 'template', templateId: template.id, variables, body }));
+    // The channel refuses line breaks, tabs and runs of spaces in a variable.
+    const variables = values.map(collapseWhitespace);
+    const content = { kind: 'template', templateId: template.id, variables, body };
+    dispatch(sendMessage(conversation.id, content)).then(reportSendResult);
     onSent();
   }
 

@@ -9,6 +9,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { selectIsAdmin } from '../../../store/directory/selectors';
+import { collapseWhitespace } from '../collapseWhitespace';
 import { TemplateFillForm } from './TemplateFillForm';
 
 function TemplatePicker({ conversation, onManage, onSent }) {
@@ -45,7 +46,7 @@ function TemplatePicker({ conversation, onManage, onSent }) {
             key={template.id}
             icon={LayoutTemplate}
             label={template.name}
-            description={template.bodyText}
+            description={collapseWhitespace(template.bodyText)}
             trailing={hasSeveralLanguages && <Badge label={template.language} />}
             hasChevron
             onPress={() => setChosenTemplate(template)}

@@ -6,6 +6,8 @@ import { useErrorToast } from '../../../hooks/useErrorToast';
 import { updateConversations } from '../../../store/conversations/thunks';
 import { createTriageActions } from '../triageActions';
 
+const UNDO_FAILURE_MESSAGE = "Couldn't undo that. Check your connection.";
+
 /** The actions of `createTriageActions`, with a toast for Undo and one for Retry. */
 export function useTriageActions() {
   const dispatch = useDispatch();
@@ -13,18 +15,21 @@ export function useTriageActions() {
   const showError = useErrorToast();
 
   return useMemo(() => {
-    async function sendUpdate({ ids, changes }) {
+    async function sendUpdate({ ids, changes }, failureMessage) {
       try {
         await dispatch(updateConversations(ids, changes));
       } catch (error) {
-        showError(error, { onRetry: () => sendUpdate({ ids, changes }) });
+        const messages = { network_error: failureMessage, timeout: failureMessage };
+        showError(error, { messages, onRetry: () => sendUpdate({ ids, changes }, failureMessage) });
       }
     }
 
-    return createTriageActions(({ update, message, undoUpdates }) => {
-      sendUpdate(update);
+    return createTriageActions(({ update, failureMessage, message, undoUpdates }) => {
+      sendUpdate(update, failureMessage);
       if (!message) return;
-      const onAction = undoUpdates?.length ? () => undoUpdates.forEach(sendUpdate) : undefined;
+      const undoAction = () =>
+        undoUpdates.forEach((undoUpdate) => sendUpdate(undoUpdate, UNDO_FAILURE_MESSAGE));
+      const onAction = undoUpdates?.length ? undoAction : undefined;
       showToast({ message, actionLabel: 'Undo', onAction });
     });
   }, [dispatch, showToast, showError]);
