@@ -8,6 +8,7 @@ from django.template.loader import render_to_string
 
 from apps.accounts.models import Member
 from apps.core.errors import UnavailableError
+from apps.core.text import collapse_whitespace
 
 logger = logging.getLogger(__name__)
 
@@ -18,7 +19,7 @@ class EmailError(UnavailableError):
 
 def send_email(*, recipient: str, subject: str, template_name: str, context: dict[str, Any]) -> None:
     """Send `template_name` as text and HTML. `subject` can hold user text, so it is folded to one line."""
-    subject = " ".join(subject.split())
+    subject = collapse_whitespace(subject)
     text, html = (
         render_to_string(f"accounts/emails/{template_name}.{extension}", {**context, "subject": subject})
         for extension in ("txt", "html")

@@ -6,7 +6,7 @@ from rest_framework import serializers
 
 from apps.accounts.models import Member, Studio
 from apps.accounts.services.studios import MAX_NAME_LENGTH, normalize_email
-from apps.core.serializers import TimestampField
+from apps.core.serializers import SingleLineField, TimestampField
 
 
 class StudioSerializer(serializers.Serializer):
@@ -62,10 +62,7 @@ class NormalizedEmailField(serializers.EmailField):
 
 
 class UpdateMeSerializer(serializers.Serializer):
-    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
-
-    def validate_name(self, value: str) -> str:
-        return " ".join(value.split())
+    name = SingleLineField(max_length=MAX_NAME_LENGTH)
 
 
 class ChangeRoleSerializer(serializers.Serializer):

@@ -12,7 +12,7 @@ def delete_expired_credentials() -> None:
     now = timezone.now()
     SignInCode.objects.filter(created_at__lt=now - max(REQUEST_LIMITS)).delete()
     AuthorizationCode.objects.filter(created_at__lt=now - AUTHORIZATION_CODE_LIFETIME).delete()
-    # The margin spares a new session, whose expires_at is the current time until its first token is issued.
+    # The margin excludes a new session, whose expires_at is the current time until its first token is issued.
     AuthSession.objects.filter(expires_at__lt=now - CODE_LIFETIME).delete()
     call_command("clearsessions")
     call_command("clearsocial", age=1)

@@ -45,7 +45,7 @@ def find_member(claims: TokenClaims) -> Member | None:
     """Return the member, or None once the membership is removed or the session is revoked."""
     members = Member.objects.select_related("studio").filter(
         id=claims.member_id,
-        status=Member.Status.ACTIVE,
+        status__in=[Member.Status.INVITED, Member.Status.ACTIVE],
         access_version=claims.access_version,
         user__auth_sessions=claims.session_id,
     )

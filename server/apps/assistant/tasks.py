@@ -19,7 +19,7 @@ def process_assistant_request(request_id: str, last_sequence: int) -> None:
 
 @shared_task
 def recover_assistant_requests() -> None:
-    """Requeue the requests whose task the broker lost, and end those whose worker died or is too slow."""
+    """Requeue the requests whose task the broker lost, and end those whose worker crashed or timed out."""
     now = timezone.now()
     overdue_requests = AssistantRequest.objects.filter(
         status=AssistantRequest.Status.PENDING, due_at__lte=now - REQUEUE_DELAY

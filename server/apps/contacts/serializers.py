@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from apps.contacts.models import MAX_NAME_LENGTH, Contact, Lead
 from apps.core.pagination import PageQuerySerializer
-from apps.core.serializers import TimestampField
+from apps.core.serializers import SingleLineField, TimestampField
 
 MAX_SEARCH_LENGTH = 254
 MAX_TYPED_PHONE_LENGTH = 40
@@ -87,7 +87,7 @@ class CustomFieldChangesField(serializers.DictField):
 
 
 class ContactDetailsSerializer(serializers.Serializer):
-    name = serializers.CharField(required=False, allow_blank=True, max_length=MAX_NAME_LENGTH)
+    name = SingleLineField(required=False, allow_blank=True, max_length=MAX_NAME_LENGTH)
     email = serializers.EmailField(required=False, allow_blank=True, max_length=254)
     customFields = CustomFieldChangesField(
         child=serializers.CharField(allow_null=True, allow_blank=True, max_length=MAX_FIELD_VALUE_LENGTH),
@@ -95,9 +95,6 @@ class ContactDetailsSerializer(serializers.Serializer):
         source="custom_fields",
         help_text="A merge patch: null removes a field, and an absent field is kept.",
     )
-
-    def validate_name(self, name: str) -> str:
-        return " ".join(name.split())
 
     def validate_email(self, email: str) -> str:
         return email.lower()

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from apps.core.clock import get_current_time
 from apps.core.models import StudioModel
+from apps.gateway.models import RetriedModel
 
 REPLY_WINDOW = timedelta(hours=24)
 PAUSED_INDEFINITELY = datetime(9999, 1, 1, tzinfo=UTC)
@@ -76,10 +77,6 @@ class Conversation(StudioModel):
         ]
 
     @property
-    def needs_attention(self) -> bool:
-        return self.attention_reason is not None
-
-    @property
     def contact_name(self) -> str:
         return self.contact.name
 
@@ -106,7 +103,7 @@ class ConversationTombstone(StudioModel):
         indexes = [models.Index(fields=["studio", "version"], name="tombstone_version")]
 
 
-class Message(StudioModel):
+class Message(StudioModel, RetriedModel):
     class SenderType(models.TextChoices):
         CONTACT = "contact"
         ASSISTANT = "assistant"
@@ -155,9 +152,6 @@ class Message(StudioModel):
     error_code = models.TextField(null=True)  # noqa: DJ001
     error_text = models.TextField(null=True)  # noqa: DJ001
 
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    # While queued: the end of the backoff, or of the lease of the worker that is sending the message.
-    next_attempt_at = models.DateTimeField(null=True)
     # True when the gateway reported the failure, False when the outcome is unknown (timeouts).
     is_rejected = models.BooleanField(default=False)
     # One entry per rejected send that a member retried. Its length is part of the idempotency key.

@@ -5,6 +5,7 @@ from typing import Any
 
 from django.db import OperationalError
 from django.http import Http404
+from psycopg.errors import UniqueViolation
 from redis import RedisError
 from rest_framework import exceptions
 from rest_framework.response import Response
@@ -71,6 +72,11 @@ def flatten_field_errors(detail: Any, path: str = "") -> dict[str, list[str]]:
     return fields
 
 
+def is_primary_key_conflict(exception: Exception) -> bool:
+    cause = exception.__cause__
+    return isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).endswith("_pkey")
+
+
 def convert_exception(exception: Exception) -> Exception:
     """Return the ApiError that stands for a library's exception, or `exception` itself."""
     if isinstance(exception, Http404):
@@ -79,6 +85,9 @@ def convert_exception(exception: Exception) -> Exception:
         fields = flatten_field_errors(exception.detail)
         summary = " ".join(f"{name}: {' '.join(messages)}" for name, messages in fields.items())
         return ApiError(summary, fields=fields)
+    if is_primary_key_conflict(exception):
+        # The studio lock does not exclude another studio's request with the same client id.
+        return ConflictError("id was taken by a concurrent request.")
     if isinstance(exception, RecursionError):
         return ApiError("The request body is nested too deeply.", code="parse_error")
     if isinstance(exception, OperationalError | RedisError):

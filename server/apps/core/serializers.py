@@ -6,7 +6,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from apps.core.text import sanitize_text
+from apps.core.text import collapse_whitespace, sanitize_text
 
 
 def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> dict[str, Any]:
@@ -51,6 +51,11 @@ class EntitySerializer(serializers.Serializer):
             name: None if (value := read_value(instance)) is None else format_value(value)
             for name, read_value, format_value in build_field_readers(type(self))
         }
+
+
+class SingleLineField(serializers.CharField):
+    def to_internal_value(self, data: Any) -> str:
+        return collapse_whitespace(super().to_internal_value(data))
 
 
 class ExternalTextField(serializers.CharField):

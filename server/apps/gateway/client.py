@@ -15,11 +15,14 @@ from django.conf import settings
 from apps.core.text import sanitize_text
 
 TIMEOUT_SECONDS = 10
-MAX_RETRY_COUNT = 5
 MAX_RETRY_DELAY_SECONDS = 300
 
 
-class GatewayUnavailableError(Exception):
+class GatewayError(Exception):
+    pass
+
+
+class GatewayUnavailableError(GatewayError):
     """A timeout, 429 or 5xx. The gateway may have acted, so a retry must reuse the idempotency key."""
 
     def __init__(self, message: str, retry_after_seconds: int = 0):
@@ -31,7 +34,7 @@ class GatewayUnavailableError(Exception):
         return min(max(2 ** (attempt_count - 1), self.retry_after_seconds), MAX_RETRY_DELAY_SECONDS)
 
 
-class GatewayRejectedError(Exception):
+class GatewayRejectedError(GatewayError):
     """Any other 4xx. It is final, and its message is written for staff."""
 
     def __init__(self, code: str, message: str):

@@ -6,58 +6,38 @@ from tempfile import TemporaryFile
 from uuid import UUID
 
 from django.core.files import File
-from django.db.models import F, QuerySet
-from django.utils import timezone
+from django.db.models import QuerySet
 
 from apps.conversations.services.versioning import save_message
-from apps.gateway.client import MAX_RETRY_COUNT, GatewayRejectedError, GatewayUnavailableError, stream_media
+from apps.gateway.client import GatewayError, stream_media
+from apps.gateway.retries import acquire_lease, run_attempt
 from apps.media.files import delete_files, store_files
 from apps.media.limits import MAX_FILE_BYTES
 from apps.media.models import Media
 from apps.media.thumbnails import decode_image
 from apps.realtime.events import StudioEvents, lock_studio
 
-LEASE_DURATION = timedelta(minutes=2)
-MAX_ATTEMPT_COUNT = 1 + MAX_RETRY_COUNT
+DOWNLOAD_LEASE_DURATION = timedelta(minutes=2)
 
 
-def query_due_downloads() -> QuerySet[Media]:
-    return Media.objects.filter(status=Media.Status.PENDING, next_attempt_at__lte=timezone.now())
+def query_pending_media() -> QuerySet[Media]:
+    return Media.objects.filter(status=Media.Status.PENDING)
 
 
 def attempt_download(media_id: UUID) -> int | None:
     """Download the file once, if it is due. Return the seconds until a retry, if one is needed."""
-    media = lease_download(media_id)
-    if media is None:
-        return None
-    try:
-        if media.attempt_count > MAX_ATTEMPT_COUNT:
-            # The last attempt's lease expired: its worker died, or the storage raised.
-            media.status = Media.Status.FAILED
-        else:
-            copy_to_storage(media)
-    except GatewayUnavailableError as error:
-        if media.attempt_count < MAX_ATTEMPT_COUNT:
-            return postpone_download(media, error.get_retry_delay(media.attempt_count))
-        media.status = Media.Status.FAILED
-    except GatewayRejectedError:
-        media.status = Media.Status.FAILED
+    media = acquire_lease(query_pending_media().filter(id=media_id), DOWNLOAD_LEASE_DURATION)
+    return run_attempt(media, call_gateway=download_file, record_failure=record_failure) if media else None
+
+
+def download_file(media: Media) -> None:
+    copy_to_storage(media)
     record_outcome(media)
-    return None
 
 
-def lease_download(media_id: UUID) -> Media | None:
-    due_media = query_due_downloads().filter(id=media_id)
-    lease_end = timezone.now() + LEASE_DURATION
-    leased_count = due_media.update(next_attempt_at=lease_end, attempt_count=F("attempt_count") + 1)
-    return Media.objects.filter(id=media_id).first() if leased_count else None
-
-
-def postpone_download(media: Media, delay_seconds: int) -> int:
-    Media.objects.filter(id=media.id).update(
-        next_attempt_at=timezone.now() + timedelta(seconds=delay_seconds)
-    )
-    return delay_seconds
+def record_failure(media: Media, error: GatewayError) -> None:
+    media.status = Media.Status.FAILED
+    record_outcome(media)
 
 
 def copy_to_storage(media: Media) -> None:

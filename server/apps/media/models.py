@@ -4,6 +4,7 @@ from django.db import models
 from django.db.models import Q
 
 from apps.core.models import StudioModel
+from apps.gateway.models import RetriedModel
 
 MAX_NAME_LENGTH = 255
 
@@ -13,7 +14,7 @@ def build_storage_name(media: "Media", file_name: str) -> str:
     return f"{media.studio_id}/{uuid4()}"
 
 
-class Media(StudioModel):
+class Media(StudioModel, RetriedModel):
     class Kind(models.TextChoices):
         IMAGE = "image"
         VIDEO = "video"
@@ -40,9 +41,6 @@ class Media(StudioModel):
     height = models.PositiveIntegerField(null=True)
 
     gateway_media_id = models.TextField(blank=True)
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    # While pending: the end of the backoff, or of the lease of the worker that is downloading the file.
-    next_attempt_at = models.DateTimeField(null=True)
 
     class Meta:
         indexes = [

@@ -2,10 +2,11 @@ from django.db import models
 from django.db.models.functions import Lower
 
 from apps.core.models import StudioModel
+from apps.gateway.models import RetriedModel
 from apps.message_templates.placeholders import count_variables
 
 
-class MessageTemplate(StudioModel):
+class MessageTemplate(StudioModel, RetriedModel):
     class Status(models.TextChoices):
         PENDING = "pending"
         APPROVED = "approved"
@@ -16,10 +17,6 @@ class MessageTemplate(StudioModel):
     body_text = models.TextField()
     status = models.CharField(choices=Status, default=Status.PENDING)
     rejection_reason = models.TextField(blank=True)
-
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    # Until the gateway has the submission: the end of the backoff, or of the lease of the submitting worker.
-    next_attempt_at = models.DateTimeField(null=True)
 
     class Meta:
         constraints = [

@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from apps.core.errors import ApiError, ConflictError
-from apps.core.single_line import collapse_whitespace
+from apps.core.text import collapse_whitespace
 from apps.message_templates.models import MessageTemplate
 from apps.message_templates.placeholders import PLACEHOLDER_PATTERN, list_variable_numbers
 

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.conversations.services.sending import MAX_TEXT_LENGTH
-from apps.core.single_line import SingleLineField
+from apps.core.serializers import SingleLineField
 from apps.message_templates.models import MessageTemplate
 from apps.message_templates.placeholders import normalize_placeholders
 from apps.message_templates.rendering import MAX_TEMPLATE_LENGTH

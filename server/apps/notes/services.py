@@ -2,7 +2,8 @@ from uuid import UUID, uuid4
 
 from apps.accounts.models import Member
 from apps.conversations.queries import get_conversation
-from apps.core.errors import ForbiddenError, NotFoundError
+from apps.core.errors import ForbiddenError
+from apps.core.idempotency import find_repeated_row
 from apps.notes.models import Note
 from apps.realtime.events import lock_studio
 
@@ -11,19 +12,18 @@ def create_note(*, author: Member, conversation_id: UUID, body: str, note_id: UU
     """Create the note, or return the one that an earlier request created with `note_id`."""
     with lock_studio(author.studio_id) as events:
         conversation = get_conversation(author.studio_id, conversation_id)
-        note, is_created = Note.objects.get_or_create(
+        if repeated_note := find_repeated_row(
+            Note, note_id, conversation_id=conversation.id, author_id=author.id
+        ):
+            return repeated_note
+        note = Note.objects.create(
             id=note_id or uuid4(),
-            defaults={
-                "studio_id": author.studio_id,
-                "conversation": conversation,
-                "author": author,
-                "body": body,
-            },
+            studio_id=author.studio_id,
+            conversation=conversation,
+            author=author,
+            body=body,
         )
-        if (note.conversation_id, note.author_id) != (conversation.id, author.id):
-            raise NotFoundError(f"Note with id={note_id} is not this member's note in this conversation.")
-        if is_created:
-            events.add_resource_change("notes", conversation.id)
+        events.add_resource_change("notes", conversation.id)
     return note
 
 

@@ -1,7 +1,7 @@
 from django.db import models
 
-from apps.core.clock import get_current_time
 from apps.core.models import UuidModel
+from apps.gateway.models import RetriedModel
 
 
 class DeviceToken(UuidModel):
@@ -16,11 +16,9 @@ class DeviceToken(UuidModel):
     platform = models.CharField(choices=Platform)
 
 
-class PendingNotification(models.Model):
+class PendingNotification(RetriedModel):
     """An inbound message that the relay has not accepted yet."""
 
     message = models.OneToOneField(
         "conversations.Message", primary_key=True, on_delete=models.CASCADE, related_name="+"
     )
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    next_attempt_at = models.DateTimeField(default=get_current_time)

@@ -1,61 +1,49 @@
-from datetime import timedelta
+import logging
 from typing import Any
 from uuid import UUID
-
-from django.db.models import F
-from django.utils import timezone
 
 from apps.conversations.models import Message
 from apps.conversations.serializers.entities import LastMessageSerializer
 from apps.gateway.client import (
-    MAX_RETRY_COUNT,
-    TIMEOUT_SECONDS,
-    GatewayRejectedError,
-    GatewayUnavailableError,
+    GatewayError,
     post_to_gateway,
 )
+from apps.gateway.retries import acquire_lease, run_attempt
 from apps.notifications.devices import query_recipient_devices
 from apps.notifications.models import DeviceToken, PendingNotification
 
-LEASE_DURATION = timedelta(seconds=2 * TIMEOUT_SECONDS)
+logger = logging.getLogger(__name__)
+
 
 KIND_LABELS: dict[str, str] = {
     Message.Kind.IMAGE: "Photo",
     Message.Kind.VIDEO: "Video",
-    Message.Kind.AUDIO: "Voice message",
+    Message.Kind.AUDIO: "Voice note",
     Message.Kind.DOCUMENT: "Document",
 }
 
 
-def relay_notification(message_id: UUID) -> None:
-    """Hand the notification to the relay once. After an outage it stays pending, for the periodic task."""
+def attempt_relay(message_id: UUID) -> int | None:
+    """Post the notification, if it is due. Return the seconds until a retry, if one is needed."""
     pending = PendingNotification.objects.filter(message_id=message_id)
-    now = timezone.now()
-    is_leased = pending.filter(next_attempt_at__lte=now).update(
-        next_attempt_at=now + LEASE_DURATION, attempt_count=F("attempt_count") + 1
-    )
-    notification = pending.select_related("message__conversation__contact").first() if is_leased else None
+    notification = acquire_lease(pending.select_related("message__conversation__contact"))
     if notification is None:
-        return
-    try:
-        post_notification(notification.message)
-    except GatewayUnavailableError as error:
-        if notification.attempt_count <= MAX_RETRY_COUNT:
-            delay = timedelta(seconds=error.get_retry_delay(notification.attempt_count))
-            pending.update(next_attempt_at=timezone.now() + delay)
-            return
-    except GatewayRejectedError:
-        pass
-    pending.delete()
+        return None
+    return run_attempt(notification, call_gateway=post_notification, record_failure=discard_notification)
 
 
-def post_notification(message: Message) -> None:
-    devices = list(query_recipient_devices(message.conversation).values("token", "platform"))
-    if not devices:
-        return
-    body = {"devices": devices, **build_content(message)}
-    response = post_to_gateway("/notifications", body, idempotency_key=f"notification:{message.id}")
-    DeviceToken.objects.filter(token__in=response.get("invalidTokens") or []).delete()
+def post_notification(notification: PendingNotification) -> None:
+    message = notification.message
+    if devices := list(query_recipient_devices(message.conversation).values("token", "platform")):
+        body = {"devices": devices, **build_content(message)}
+        response = post_to_gateway("/notifications", body, idempotency_key=f"notification:{message.id}")
+        DeviceToken.objects.filter(token__in=response.get("invalidTokens") or []).delete()
+    notification.delete()
+
+
+def discard_notification(notification: PendingNotification, error: GatewayError) -> None:
+    logger.warning("The notification for message_id=%s ended in %s.", notification.pk, type(error).__name__)
+    notification.delete()
 
 
 def build_content(message: Message) -> dict[str, Any]:

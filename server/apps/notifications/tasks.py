@@ -1,20 +1,17 @@
 from uuid import UUID
 
 from celery import shared_task
-from django.utils import timezone
 
-from apps.core.queueing import enqueue_on_commit
+from apps.gateway.retries import enqueue_retry, requeue_due_rows
 from apps.notifications.models import PendingNotification
-from apps.notifications.relay import relay_notification
+from apps.notifications.relay import attempt_relay
 
 
 @shared_task
 def send_notification(message_id: str) -> None:
-    relay_notification(UUID(message_id))
+    enqueue_retry(send_notification, message_id, attempt_relay(UUID(message_id)))
 
 
 @shared_task
 def requeue_due_notifications() -> None:
-    due_notifications = PendingNotification.objects.filter(next_attempt_at__lte=timezone.now())
-    for message_id in due_notifications.values_list("message_id", flat=True):
-        enqueue_on_commit(send_notification, str(message_id))
+    requeue_due_rows(send_notification, PendingNotification.objects.all())

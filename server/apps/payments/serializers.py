@@ -3,8 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.core.pagination import PageQuerySerializer
-from apps.core.serializers import TimestampField
-from apps.core.single_line import SingleLineField
+from apps.core.serializers import SingleLineField, TimestampField
 from apps.payments.models import MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, Payment
 
 

@@ -4,7 +4,7 @@ import logging
 import time
 from contextlib import suppress
 from typing import Any
-from urllib.parse import parse_qs
+from urllib.parse import parse_qsl
 from uuid import UUID
 
 from channels.consumer import get_handler_name
@@ -48,9 +48,8 @@ class StudioConsumer(AsyncWebsocketConsumer):
     async def connect(self) -> None:
         # A client can read a close code only on an accepted socket.
         await self.accept()
-        self.token = parse_qs(self.scope["query_string"].decode(errors="replace")).get("token", ["missing"])[
-            0
-        ]
+        query = dict(parse_qsl(self.scope["query_string"].decode(errors="replace")))
+        self.token = query.get("token", "missing")
         self.member = await database_sync_to_async(authenticate_token)(self.token)
         if self.member is None:
             await self.close_unauthorized()

@@ -30,7 +30,7 @@ def build_frames_event(frames: list[Frame]) -> dict[str, Any]:
 
 @cache
 def get_publisher_loop() -> asyncio.AbstractEventLoop:
-    """The channel layer keeps one Redis connection per event loop, so one lasting loop reuses it."""
+    """The channel layer keeps one Redis connection per event loop, so one long-lived loop reuses it."""
     loop = asyncio.new_event_loop()
     Thread(target=loop.run_forever, name="publisher", daemon=True).start()
     return loop

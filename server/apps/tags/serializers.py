@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from apps.core.single_line import SingleLineField
+from apps.core.serializers import SingleLineField
 from apps.tags.models import Tag
 
 

@@ -4,14 +4,11 @@ from django.db.models import F, Func, UUIDField, Value
 
 from apps.accounts.models import Member
 from apps.accounts.ownership import require_creator_or_admin
-from apps.conversations.queries import query_conversations
-from apps.conversations.services.versioning import change_conversations, save_conversation
+from apps.conversations.models import Conversation
+from apps.conversations.services.versioning import change_conversations
 from apps.core.uniqueness import save_unique
 from apps.realtime.events import StudioEvents, lock_studio
 from apps.tags.models import Tag
-
-# Past this many conversations, one UPDATE and a resynchronization cost less than an event for each.
-MAX_EVENT_COUNT = 50
 
 
 def create_tag(*, member: Member, name: str, color: str) -> Tag:
@@ -46,11 +43,6 @@ def get_editable_tag(member: Member, tag_id: UUID) -> Tag:
 
 
 def remove_tag_from_conversations(events: StudioEvents, tag_id: UUID) -> None:
-    conversations = query_conversations(events.studio_id).filter(tag_ids__contains=[tag_id])
-    if conversations.count() > MAX_EVENT_COUNT:
-        remaining_ids = Func(F("tag_ids"), Value(tag_id, UUIDField()), function="array_remove")
-        change_conversations(events, conversations, tag_ids=remaining_ids)
-        return
-    for conversation in conversations:
-        conversation.tag_ids.remove(tag_id)
-        save_conversation(events, conversation)
+    conversations = Conversation.for_studio(events.studio_id).filter(tag_ids__contains=[tag_id])
+    remaining_ids = Func(F("tag_ids"), Value(tag_id, UUIDField()), function="array_remove")
+    change_conversations(events, conversations, tag_ids=remaining_ids)

@@ -1,9 +1,9 @@
 from urllib.parse import urlsplit
 
-from config.settings.environment import env
+from config.settings.environment import env, read_required
 
-SECRET_KEY = env.str("SECRET_KEY")
-PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+SECRET_KEY = read_required("SECRET_KEY")
+PUBLIC_URL = read_required("PUBLIC_URL").rstrip("/")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
 CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])
 
@@ -40,7 +40,6 @@ MIDDLEWARE = [
 ]
 
 ROOT_URLCONF = "config.urls"
-ASGI_APPLICATION = "config.asgi.application"
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
@@ -63,9 +62,9 @@ EMAIL_USE_SSL = _email.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Foyer <no-reply@{urlsplit(PUBLIC_URL).hostname}>")
 
-GATEWAY_URL = env.str("GATEWAY_URL").rstrip("/")
-GATEWAY_API_KEY = env.str("GATEWAY_API_KEY")
-GATEWAY_WEBHOOK_SECRET = env.str("GATEWAY_WEBHOOK_SECRET")
+GATEWAY_URL = read_required("GATEWAY_URL").rstrip("/")
+GATEWAY_API_KEY = read_required("GATEWAY_API_KEY")
+GATEWAY_WEBHOOK_SECRET = read_required("GATEWAY_WEBHOOK_SECRET")
 
 if env.int("TRUSTED_PROXY_COUNT", default=0) > 0:
     SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")

@@ -2,17 +2,17 @@
 
 from typing import Any
 
-from config.settings.environment import env
+from config.settings.environment import env, read_required
 
 
 def read_provider(prefix: str) -> dict[str, Any]:
     """`options` holds social-auth's backend settings, without their SOCIAL_AUTH_<NAME>_ prefix."""
     return {
-        "label": env.str(f"{prefix}_LABEL"),
+        "label": read_required(f"{prefix}_LABEL"),
         "options": {
-            "OIDC_ENDPOINT": env.str(f"{prefix}_ISSUER").rstrip("/"),
-            "KEY": env.str(f"{prefix}_CLIENT_ID"),
-            "SECRET": env.str(f"{prefix}_CLIENT_SECRET"),
+            "OIDC_ENDPOINT": read_required(f"{prefix}_ISSUER").rstrip("/"),
+            "KEY": read_required(f"{prefix}_CLIENT_ID"),
+            "SECRET": read_required(f"{prefix}_CLIENT_SECRET"),
             **env.json(f"{prefix}_OPTIONS", default={}),
         },
     }

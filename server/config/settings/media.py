@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Any
 
-from config.settings.environment import env
+from config.settings.environment import env, read_required
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(Path(__file__).resolve().parents[2] / "media"))
 
@@ -14,8 +14,8 @@ if _bucket_name := env.str("MEDIA_S3_BUCKET", default=""):
         "BACKEND": "apps.media.storage.bucket.BucketStorage",
         "OPTIONS": {
             "bucket_name": _bucket_name,
-            "access_key": env.str("MEDIA_S3_ACCESS_KEY_ID"),
-            "secret_key": env.str("MEDIA_S3_SECRET_ACCESS_KEY"),
+            "access_key": read_required("MEDIA_S3_ACCESS_KEY_ID"),
+            "secret_key": read_required("MEDIA_S3_SECRET_ACCESS_KEY"),
             "endpoint_url": env.str("MEDIA_S3_ENDPOINT_URL", default=None),
             "region_name": env.str("MEDIA_S3_REGION", default=None),
         },

@@ -1,6 +1,6 @@
-from config.settings.environment import env
+from config.settings.environment import read_required
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = read_required("REDIS_URL")
 
 _redis_timeouts = {"socket_connect_timeout": 1, "socket_timeout": 2}
 

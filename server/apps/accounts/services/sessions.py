@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
@@ -39,13 +40,16 @@ def accept_invitation(member: Member) -> None:
 
 
 def start_session(user: User) -> str:
-    """Return a token for the user's oldest active membership, or else for the oldest invitation."""
-    member = min(
-        list_memberships(user.id), key=lambda item: item.status != Member.Status.ACTIVE, default=None
-    )
-    if member is None:
+    """Return a token for the user's oldest active membership, or else for the oldest invitation.
+
+    A user with several memberships chooses a studio next, so none of the invitations is accepted yet.
+    """
+    memberships = list(list_memberships(user.id))
+    if not memberships:
         raise NoInvitationError
-    accept_invitation(member)
+    member = min(memberships, key=lambda membership: membership.status != Member.Status.ACTIVE)
+    if len(memberships) == 1:
+        accept_invitation(member)
     session = AuthSession.objects.create(user=user, expires_at=timezone.now())
     return issue_token(member=member, session_id=session.id)
 
@@ -59,7 +63,14 @@ def switch_studio(*, user_id: UUID, session_id: UUID, studio_id: UUID) -> str:
     return issue_token(member=member, session_id=session_id)
 
 
+@transaction.atomic
+def delete_sessions(sessions: QuerySet[AuthSession]) -> None:
+    """Lock first, as `register_device` does: its token would be inserted after the cascade, and block it."""
+    locked_ids = list(sessions.select_for_update().values_list("id", flat=True))
+    AuthSession.objects.filter(id__in=locked_ids).delete()
+
+
 def end_session(*, user_id: UUID, session_id: UUID) -> None:
-    AuthSession.objects.filter(id=session_id).delete()
+    delete_sessions(AuthSession.objects.filter(id=session_id))
     for member in list_memberships(user_id):
         publish_access_change(studio_id=member.studio_id, member_id=member.id)

@@ -2,17 +2,14 @@ from uuid import UUID
 
 from apps.accounts.emails import send_invitation
 from apps.accounts.models import AuthSession, Member
-from apps.accounts.services.sessions import list_memberships
+from apps.accounts.services.sessions import delete_sessions, list_memberships
 from apps.accounts.services.studios import create_invitation
-from apps.conversations.queries import query_conversations
-from apps.conversations.services.triage import change_conversation
+from apps.conversations.models import Conversation
+from apps.conversations.services.versioning import change_conversations
 from apps.core.errors import ConflictError, ForbiddenError
 from apps.core.models import get_or_raise
-from apps.realtime.events import StudioEvents, lock_studio
+from apps.realtime.events import lock_studio
 from apps.realtime.publishing import publish_access_change
-
-# Bounds how long one transaction holds the studio lock.
-UNASSIGN_BATCH_SIZE = 100
 
 
 def list_admin_ids(studio_id: UUID) -> set[UUID]:
@@ -95,20 +92,10 @@ def remove_member(*, actor: Member, member_id: UUID) -> None:
         member.status = Member.Status.REMOVED
         member.access_version += 1
         member.save()
-        # These devices return to Sign in, so their device tokens must go too.
-        AuthSession.objects.filter(current_member=member).delete()
+        # These devices return to Sign in, which also revokes their device tokens.
+        delete_sessions(AuthSession.objects.filter(current_member=member))
         publish_access_change(studio_id=member.studio_id, member_id=member.id)
         events.add_resource_change("members", member.id)
-        unassigned_count = unassign_batch(events, member)
-    while unassigned_count == UNASSIGN_BATCH_SIZE:
-        with lock_studio(actor.studio_id) as events:
-            unassigned_count = unassign_batch(events, member)
+        assigned_conversations = Conversation.for_studio(member.studio_id).filter(assignee=member)
+        change_conversations(events, assigned_conversations, assignee=None)
     publish_membership_change(member)
-
-
-def unassign_batch(events: StudioEvents, member: Member) -> int:
-    conversations = query_conversations(member.studio_id).filter(assignee_id=member.id)
-    batch = list(conversations.order_by("-last_message_at")[:UNASSIGN_BATCH_SIZE])
-    for conversation in batch:
-        change_conversation(events, conversation, {"assignee_id": None})
-    return len(batch)

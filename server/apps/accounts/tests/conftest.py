@@ -1,8 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
-
 import pytest
-from django.db import connection
 
 from testing.api import JsonClient
 
@@ -38,23 +34,3 @@ def start_smtp_outage(monkeypatch):
         raise ConnectionRefusedError
 
     return lambda: monkeypatch.setattr("apps.accounts.emails.send_mail", refuse_email)
-
-
-@pytest.fixture
-def send_concurrently():
-    """Start the requests together, each on its own database connection. Return the sorted status codes."""
-
-    def send_requests(*requests):
-        barrier = Barrier(len(requests))
-
-        def send_request(request):
-            barrier.wait()
-            try:
-                return request().status_code
-            finally:
-                connection.close()
-
-        with ThreadPoolExecutor(len(requests)) as executor:
-            return sorted(executor.map(send_request, requests))
-
-    return send_requests

@@ -13,6 +13,7 @@ from pytest_httpserver import HTTPServer
 from werkzeug.serving import make_ssl_devcert
 
 from testing.api import JsonClient
+from testing.concurrency import send_concurrently
 
 # The example of RFC 7636, appendix B.
 CODE_VERIFIER = "dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk"
@@ -164,8 +165,8 @@ def test_callback_in_another_browser_is_refused(client):
     assert Client().get(request["redirect_uri"], {"state": request["state"], "code": "x"}).status_code == 400
 
 
-def test_code_works_once_under_concurrency(code, send_concurrently):
-    assert send_concurrently(*[lambda: redeem_code(code)] * 3) == [200, 400, 400]
+def test_code_works_once_under_concurrency(code):
+    assert send_concurrently([lambda: redeem_code(code)] * 3) == [200, 400, 400]
 
 
 def test_code_needs_its_verifier(code):

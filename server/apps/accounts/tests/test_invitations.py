@@ -6,6 +6,7 @@ from django.core.management import CommandError, call_command
 from apps.accounts.models import Member, Studio
 from apps.accounts.throttles import InvitationThrottle
 from testing.api import create_api_client
+from testing.concurrency import send_concurrently
 from testing.factories import create_member, create_test_studio
 
 EMAIL = "nora.quinn@example.com"
@@ -67,8 +68,8 @@ def test_active_member_cannot_be_invited(admin_api, agent):
     assert invite_member(admin_api, email=agent.user.email).json()["code"] == "already_member"
 
 
-def test_concurrent_invitations_create_one_member(admin, send_concurrently, mailoutbox):
-    statuses = send_concurrently(*[lambda: invite_member(create_api_client(admin))] * 3)
+def test_concurrent_invitations_create_one_member(admin, mailoutbox):
+    statuses = send_concurrently([lambda: invite_member(create_api_client(admin))] * 3)
 
     assert (statuses, len(mailoutbox)) == ([201, 409, 409], 1)
 

@@ -67,6 +67,24 @@ def test_sign_in_leaves_an_older_invitation_unaccepted(studio, sign_in):
     assert sign_in(invitation.user.email).get("/me").json()["member"]["id"] == str(active_member.id)
 
 
+def test_choosing_one_of_two_invitations_accepts_only_that_one(studio, sign_in):
+    older = create_member(studio, status=Member.Status.INVITED)
+    newer = create_member(create_test_studio(), email=older.user.email, status=Member.Status.INVITED)
+
+    switch_studio(sign_in(older.user.email), newer.studio_id)
+
+    assert [Member.objects.get(id=member.id).status for member in (older, newer)] == ["invited", "active"]
+
+
+def test_first_request_in_a_studio_accepts_its_invitation(studio, sign_in):
+    older = create_member(studio, status=Member.Status.INVITED)
+    create_member(create_test_studio(), email=older.user.email, status=Member.Status.INVITED)
+
+    member = sign_in(older.user.email).get("/me").json()["member"]
+
+    assert (member["id"], member["status"]) == (str(older.id), "active")
+
+
 def test_sign_out_revokes_the_session_in_every_studio(agent_api, second_membership):
     second_api = switch_studio(agent_api, second_membership.studio_id)
 

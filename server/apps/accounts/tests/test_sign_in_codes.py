@@ -8,6 +8,7 @@ from redis import RedisError
 from apps.accounts.models import Member, SignInCode
 from apps.accounts.throttles import SignInThrottle
 from testing.api import JsonClient
+from testing.concurrency import send_concurrently
 from testing.factories import create_member
 
 EMAIL = "ana@example.com"
@@ -61,10 +62,10 @@ def test_code_is_stored_hashed(request_code):
     assert request_code(EMAIL) not in SignInCode.objects.get().code_hash
 
 
-def test_code_works_once_under_concurrency(request_code, send_concurrently):
+def test_code_works_once_under_concurrency(request_code):
     code = request_code(EMAIL)
 
-    assert send_concurrently(*[lambda: verify_code(code)] * 4) == [200, 400, 400, 400]
+    assert send_concurrently([lambda: verify_code(code)] * 4) == [200, 400, 400, 400]
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_status"), [(590, 200), (601, 400)])
@@ -77,10 +78,10 @@ def test_code_lasts_10_minutes(request_code, time_machine, age_seconds, expected
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 400)])
-def test_code_allows_5_attempts(request_code, send_concurrently, failure_count, expected_status):
+def test_code_allows_5_attempts(request_code, failure_count, expected_status):
     code = request_code(EMAIL)
 
-    send_concurrently(*[lambda: verify_code(build_incorrect_code(code))] * failure_count)
+    send_concurrently([lambda: verify_code(build_incorrect_code(code))] * failure_count)
 
     assert verify_code(code).status_code == expected_status
 

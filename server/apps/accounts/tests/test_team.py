@@ -1,12 +1,17 @@
+from unittest.mock import Mock
+
 import pytest
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
+from django.db import OperationalError
 
 from apps.accounts.models import AuthSession, Member
 from apps.accounts.services import team
 from apps.conversations.models import Conversation
+from apps.conversations.services import versioning
 from config.asgi import application
 from testing.api import JsonClient, create_api_client
+from testing.concurrency import send_concurrently
 from testing.factories import create_conversation, create_member, create_test_studio
 
 MEMBER_OPERATIONS = [
@@ -60,13 +65,13 @@ def test_last_active_admin_stays(studio, admin, admin_api, change_member):
 
 @pytest.mark.parametrize("change_member", [demote_member, remove_member])
 @pytest.mark.parametrize("target_indexes", [(0, 1), (1, 0)], ids=["themselves", "each other"])
-def test_concurrent_changes_leave_one_admin(studio, send_concurrently, change_member, target_indexes):
+def test_concurrent_changes_leave_one_admin(studio, change_member, target_indexes):
     admins = [create_member(studio, role="admin") for _ in range(2)]
     first_api, second_api = (create_api_client(admin) for admin in admins)
     first_target, second_target = (admins[index] for index in target_indexes)
 
     send_concurrently(
-        lambda: change_member(first_api, first_target), lambda: change_member(second_api, second_target)
+        [lambda: change_member(first_api, first_target), lambda: change_member(second_api, second_target)]
     )
 
     assert len(team.list_admin_ids(studio.id)) == 1
@@ -93,10 +98,7 @@ async def test_removal_closes_the_socket(admin_api, agent, agent_api):
     await socket.disconnect()
 
 
-def test_removal_unassigns_every_batch_with_events(
-    studio, admin, admin_api, agent, monkeypatch, published_frames
-):
-    monkeypatch.setattr(team, "UNASSIGN_BATCH_SIZE", 2)
+def test_removal_unassigns_each_conversation_with_an_event(studio, admin, admin_api, agent, published_frames):
     for assignee, is_archived in [(agent, False), (agent, False), (agent, True), (admin, False)]:
         changes = {"assigneeId": assignee.id, "archived": is_archived}
         admin_api.patch(f"/conversations/{create_conversation(studio).id}", changes)
@@ -108,6 +110,27 @@ def test_removal_unassigns_every_batch_with_events(
     sequences = [frame["sequence"] for frame in published_frames if frame["type"] == "conversation.updated"]
     assert len(sequences) == 3
     assert sequences == sorted(unassigned_versions)
+
+
+def test_removal_unassigns_many_conversations_for_a_resynchronization(studio, admin_api, agent, monkeypatch):
+    monkeypatch.setattr(versioning, "MAX_EVENT_COUNT", 1)
+    ids = [create_conversation(studio).id for _ in range(2)]
+    admin_api.post("/conversations/bulk", {"ids": ids, "assigneeId": agent.id})
+    sequence = admin_api.get("/me").json()["sequence"]
+
+    remove_member(admin_api, agent)
+
+    changed = admin_api.get("/conversations/changes", {"afterSequence": sequence}).json()["results"]
+    assert [conversation["assigneeId"] for conversation in changed] == [None, None]
+
+
+def test_removal_that_fails_to_unassign_changes_nothing(admin, agent, agent_api, monkeypatch):
+    monkeypatch.setattr(team, "change_conversations", Mock(side_effect=OperationalError))
+
+    with pytest.raises(OperationalError):
+        team.remove_member(actor=admin, member_id=agent.id)
+
+    assert agent_api.get("/me").status_code == 200
 
 
 def test_removal_ends_only_the_sessions_that_show_the_studio(admin_api, agent, agent_api):

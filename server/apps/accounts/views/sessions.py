@@ -41,6 +41,8 @@ class CodeVerificationView(PublicView):
 
 
 class StudioSwitchView(MemberView):
+    should_accept_invitation = False
+
     @extend_schema(operation_id="switchStudio", request=SwitchStudioSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
         values = validate_input(SwitchStudioSerializer, request.data)
@@ -49,6 +51,8 @@ class StudioSwitchView(MemberView):
 
 
 class SignOutView(MemberView):
+    should_accept_invitation = False
+
     @extend_schema(operation_id="signOut", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         end_session(user_id=self.member.user_id, session_id=self.session_id)

@@ -8,14 +8,15 @@ from apps.assistant.models import AssistantRequest
 from apps.assistant.queries import query_pending_requests
 from apps.assistant.services.outcomes import publish_request, record_no_reply
 from apps.assistant.services.prompts import list_recent_messages
-from apps.assistant.services.replying import find_obstacle
+from apps.assistant.services.replying import find_no_reply_reason
 from apps.assistant.tasks import process_assistant_request
 from apps.conversations.models import PAUSED_INDEFINITELY, Conversation, Message
 from apps.conversations.queries import get_conversation
 from apps.conversations.services.sending import require_open_window
 from apps.conversations.services.versioning import save_conversation
 from apps.core.clock import get_current_time
-from apps.core.errors import ConflictError, NotFoundError
+from apps.core.errors import ConflictError
+from apps.core.idempotency import find_repeated_row
 from apps.core.queueing import enqueue_on_commit
 from apps.realtime.events import lock_studio
 
@@ -35,7 +36,7 @@ def pause_assistant(*, studio_id: UUID, conversation_id: UUID, hours: int | None
         for request in query_pending_requests(conversation):
             request.conversation = conversation
             record_no_reply(
-                events, request, find_obstacle(request) or AssistantRequest.Reason.ASSISTANT_PAUSED
+                events, request, find_no_reply_reason(request) or AssistantRequest.Reason.ASSISTANT_PAUSED
             )
     return conversation
 
@@ -60,9 +61,9 @@ def ask_assistant(
 ) -> AssistantRequest:
     with lock_studio(studio_id) as events:
         conversation = get_conversation(studio_id, conversation_id)
-        if request_id and (repeated_request := AssistantRequest.objects.filter(id=request_id).first()):
-            if repeated_request.conversation_id != conversation.id:
-                raise NotFoundError(f"AssistantRequest with id={request_id} is not in this conversation.")
+        if repeated_request := find_repeated_row(
+            AssistantRequest, request_id, conversation_id=conversation.id
+        ):
             return repeated_request
         if conversation.is_assistant_paused:
             raise ConflictError("The assistant is paused or switched off.", code="assistant_paused")

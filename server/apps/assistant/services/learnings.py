@@ -7,7 +7,7 @@ from apps.assistant.models import AssistantRequest, Learning
 from apps.assistant.queries import query_learnings
 from apps.conversations.models import Message
 from apps.core.clock import get_current_time
-from apps.core.errors import NotFoundError
+from apps.core.idempotency import find_repeated_row
 from apps.core.models import get_or_raise
 from apps.realtime.events import lock_studio
 
@@ -22,9 +22,7 @@ def create_learning(
 ) -> Learning:
     """Save a pending learning. It is a correction when the source message is the assistant's."""
     with lock_studio(member.studio_id) as events:
-        if learning_id and (repeated_learning := Learning.objects.filter(id=learning_id).first()):
-            if repeated_learning.created_by_id != member.id:
-                raise NotFoundError(f"Learning with id={learning_id} was not created by this member.")
+        if repeated_learning := find_repeated_row(Learning, learning_id, created_by_id=member.id):
             return repeated_learning
         learning = Learning(
             id=learning_id or uuid4(),

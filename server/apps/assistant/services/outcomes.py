@@ -41,10 +41,7 @@ def record_no_reply(events: StudioEvents, request: AssistantRequest, reason: str
     if not request.is_automatic:
         return
     conversation = request.conversation
-    if reason == Reason.ASSISTANT_PAUSED and not conversation.needs_attention:
+    if reason == Reason.ASSISTANT_PAUSED:
         flag_conversation(events, conversation, reason=Conversation.AttentionReason.ASSISTANT_PAUSED)
-    elif request.status == Status.DECLINED and conversation.attention_reason in (
-        None,
-        Conversation.AttentionReason.ASSISTANT_PAUSED,
-    ):
+    elif request.status == Status.DECLINED:
         flag_conversation(events, conversation, reason=Conversation.AttentionReason.ASSISTANT_ESCALATED)

@@ -42,7 +42,7 @@ def process_request(request_id: UUID, last_sequence: int) -> None:
 
 
 def prepare_result(request: AssistantRequest) -> Result:
-    if reason := find_obstacle(request):
+    if reason := find_no_reply_reason(request):
         return NoReply(reason)
     decision = compose_reply(build_prompt(request))
     if isinstance(decision, NoReply):
@@ -66,7 +66,7 @@ def complete_request(claimed_request: AssistantRequest, result: Result) -> None:
         request = query_current_request(claimed_request.id, claimed_request.last_sequence).first()
         if request is None:
             return
-        if reason := find_obstacle(request):
+        if reason := find_no_reply_reason(request):
             result = NoReply(reason)
         if isinstance(result, NoReply):
             record_no_reply(events, request, result.reason)
@@ -81,11 +81,11 @@ def complete_request(claimed_request: AssistantRequest, result: Result) -> None:
             )
 
 
-def find_obstacle(request: AssistantRequest) -> AssistantRequest.Reason | None:
+def find_no_reply_reason(request: AssistantRequest) -> AssistantRequest.Reason | None:
     """Return why nothing may be sent for `request` now, or None."""
     conversation = request.conversation
     replies = query_replies_after(conversation, request.last_sequence)
-    # An instruction asks for something else than the automatic reply that may have overtaken it.
+    # An instruction is not satisfied by an automatic reply that was sent after the request.
     if request.instruction:
         replies = replies.filter(sender_type=Message.SenderType.MEMBER)
     if replies.exists():

@@ -1,9 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 
 import pytest
 import time_machine
-from django.db import connection
 from django.utils import timezone
 
 from apps.assistant.models import AssistantRequest
@@ -18,6 +17,7 @@ from apps.assistant.tests.factories import (
 from apps.conversations.models import Conversation
 from apps.payments.models import Payment
 from testing.api import post_inbound_message
+from testing.concurrency import run_concurrently
 from testing.factories import create_test_studio
 
 PARKING_TEXT = "Where can I park?"
@@ -118,12 +118,7 @@ def test_concurrent_copies_of_a_task_send_one_answer(studio):
     post_inbound_message(studio, body=PARKING_TEXT)
     request = AssistantRequest.objects.get()
 
-    def run_task(_):
-        process_assistant_request(str(request.id), request.last_sequence)
-        connection.close()
-
-    with ThreadPoolExecutor(4) as executor:
-        list(executor.map(run_task, range(4)))
+    run_concurrently([partial(process_assistant_request, str(request.id), request.last_sequence)] * 4)
 
     assert list_assistant_bodies() == [PARKING_ANSWER]
 

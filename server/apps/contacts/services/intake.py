@@ -2,6 +2,7 @@ from apps.contacts.models import MAX_NAME_LENGTH, Contact, Lead
 from apps.contacts.phones import build_phone_key
 from apps.contacts.services.leads import add_contact_change, adjust_stage_count, set_archived
 from apps.conversations.models import Conversation
+from apps.core.text import collapse_whitespace
 from apps.realtime.events import StudioEvents
 
 INBOUND_SOURCE = "chat"
@@ -21,7 +22,7 @@ def find_or_create_conversation(
     events: StudioEvents, *, phone: str, source: str, profile_name: str = ""
 ) -> Conversation:
     """Return the conversation with the E.164 `phone`. The caller then records a message in it."""
-    name = " ".join(profile_name.split())[:MAX_NAME_LENGTH]
+    name = collapse_whitespace(profile_name)[:MAX_NAME_LENGTH]
     conversation = (
         Conversation.for_studio(events.studio_id)
         .select_related("contact", "studio")

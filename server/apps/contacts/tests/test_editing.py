@@ -1,10 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
-from django.db import connection
 
 from apps.contacts.models import Contact
 from testing.api import create_api_client, post_inbound_message
+from testing.concurrency import send_concurrently
 from testing.factories import create_conversation
 
 
@@ -39,16 +39,9 @@ def test_a_duplicate_phone_names_the_existing_contact(agent_api, studio, contact
 
 
 def test_simultaneous_requests_with_one_phone_create_one_contact(agent):
-    def post_contact(api):
-        try:
-            return api.post("/contacts", {"phone": "912345678"}).status_code
-        finally:
-            connection.close()
+    requests = [partial(create_api_client(agent).post, "/contacts", {"phone": "912345678"}) for _ in range(3)]
 
-    with ThreadPoolExecutor() as executor:
-        status_codes = executor.map(post_contact, [create_api_client(agent) for _ in range(3)])
-
-    assert sorted(status_codes) == [201, 409, 409]
+    assert send_concurrently(requests) == [201, 409, 409]
 
 
 def test_the_lookup_finds_the_owner_of_a_number_only_in_its_studio(agent_api, other_studio_api, studio):

@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from apps.conversations.models import Conversation, Message
 from apps.core.serializers import EntitySerializer, TimestampField
+from apps.core.text import collapse_whitespace
 from apps.media.serializers import MediaSerializer
 from apps.media.signed_urls import build_media_url
 from apps.payments.serializers import MessagePaymentSerializer
@@ -27,7 +28,7 @@ class LastMessageSerializer(MessageSummarySerializer):
         text = message.body
         if not text and message.media and message.kind == Message.Kind.DOCUMENT:
             text = message.media.file_name
-        return " ".join(text.split())[:PREVIEW_LENGTH]
+        return collapse_whitespace(text)[:PREVIEW_LENGTH]
 
 
 class MessageSerializer(MessageSummarySerializer):

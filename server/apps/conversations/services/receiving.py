@@ -1,6 +1,7 @@
 from datetime import UTC, datetime
 
 from apps.conversations.models import Conversation, Message
+from apps.conversations.services.triage import apply_attention_reason
 from apps.conversations.services.versioning import insert_message
 from apps.core.clock import get_current_time, truncate_to_milliseconds
 from apps.media.models import Media
@@ -47,8 +48,8 @@ def record_inbound_message(
     conversation.unread_count += 1
     conversation.archived = False
     conversation.last_inbound_at = max(conversation.last_inbound_at or message.created_at, message.created_at)
-    if conversation.is_assistant_paused and not conversation.needs_attention:
-        conversation.attention_reason = Conversation.AttentionReason.ASSISTANT_PAUSED
+    if conversation.is_assistant_paused:
+        apply_attention_reason(conversation, Conversation.AttentionReason.ASSISTANT_PAUSED)
     insert_message(events, message)
     return message
 

@@ -1,15 +1,14 @@
 from typing import Any
 from uuid import UUID, uuid4
 
-from django.db import IntegrityError
-
 from apps.accounts.models import Member
 from apps.conversations.models import Conversation, Message
 from apps.conversations.queries import get_conversation, get_message
 from apps.conversations.services.versioning import insert_message, save_message
 from apps.conversations.tasks import deliver_messages
 from apps.core.clock import get_current_time
-from apps.core.errors import ApiError, ConflictError, NotFoundError
+from apps.core.errors import ApiError, ConflictError
+from apps.core.idempotency import find_repeated_row
 from apps.core.queueing import enqueue_on_commit
 from apps.media.attachments import get_attachable_media
 from apps.media.models import Media
@@ -72,20 +71,8 @@ def send_message(
     if sender:
         conversation.attention_reason = None
         conversation.last_member_message_at = now
-    try:
-        insert_message(events, message)
-    except IntegrityError as error:
-        # The studio lock does not exclude another studio's request with the same client id.
-        raise ConflictError(f"Message with id={message.id} conflicts with an existing message.") from error
+    insert_message(events, message)
     enqueue_on_commit(deliver_messages, str(conversation.id))
-    return message
-
-
-def find_repeated_message(conversation: Conversation, message_id: UUID | None) -> Message | None:
-    """Return the message that an earlier request created with the client's `message_id`."""
-    message = Message.objects.filter(id=message_id).first() if message_id else None
-    if message and (message.conversation_id != conversation.id or message.direction == "in"):
-        raise NotFoundError(f"Message with id={message_id} is not an outbound message of this conversation.")
     return message
 
 
@@ -94,7 +81,9 @@ def send_member_message(*, member: Member, conversation_id: UUID, values: dict[s
     studio_id, kind, body = member.studio_id, values["kind"], values["body"]
     with lock_studio(studio_id) as events:
         conversation = get_conversation(studio_id, conversation_id)
-        if repeated_message := find_repeated_message(conversation, values.get("id")):
+        if repeated_message := find_repeated_row(
+            Message, values.get("id"), conversation_id=conversation.id, direction="out"
+        ):
             return repeated_message
 
         media = template = None

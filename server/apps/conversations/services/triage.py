@@ -11,6 +11,13 @@ from apps.realtime.events import StudioEvents, lock_studio
 from apps.tags.models import Tag
 
 TRIAGE_FIELDS = ("assignee_id", "pinned", "archived", "tag_ids", "unread_count", "attention_reason")
+# In ascending priority. A payment clears its own reason, so that one must never hide a waiting customer.
+ATTENTION_ORDER: list[str | None] = [
+    None,
+    Conversation.AttentionReason.PAYMENT_FAILED,
+    Conversation.AttentionReason.ASSISTANT_PAUSED,
+    Conversation.AttentionReason.ASSISTANT_ESCALATED,
+]
 
 
 class ConversationChanges(TypedDict, total=False):
@@ -47,14 +54,6 @@ def verify_references(studio_id: UUID, changes: ConversationChanges) -> None:
             raise NotFoundError(f"Tag with id={min(unknown_ids)} does not exist.")
 
 
-def change_conversation(
-    events: StudioEvents, conversation: Conversation, changes: ConversationChanges
-) -> None:
-    """Apply `changes`. A change with no effect takes no version and publishes no event."""
-    if apply_changes(conversation, changes):
-        save_conversation(events, conversation)
-
-
 def apply_changes(conversation: Conversation, changes: ConversationChanges) -> bool:
     """Apply `changes` in memory, and return whether they had an effect."""
     previous_values = [getattr(conversation, name) for name in TRIAGE_FIELDS]
@@ -87,8 +86,15 @@ def mark_read(conversation: Conversation, read_version: int) -> None:
     ).count()
 
 
-def flag_conversation(events: StudioEvents, conversation: Conversation, *, reason: str) -> None:
-    """Put the conversation in Needs attention, which lists no archived conversation."""
-    conversation.attention_reason = reason
+def apply_attention_reason(conversation: Conversation, reason: str) -> bool:
+    """Put the conversation in Needs attention, in memory, and return whether that had an effect."""
+    previous_values = (conversation.attention_reason, conversation.archived)
+    conversation.attention_reason = max(conversation.attention_reason, reason, key=ATTENTION_ORDER.index)
+    # Needs attention lists no archived conversation.
     conversation.archived = False
-    save_conversation(events, conversation)
+    return previous_values != (conversation.attention_reason, conversation.archived)
+
+
+def flag_conversation(events: StudioEvents, conversation: Conversation, *, reason: str) -> None:
+    if apply_attention_reason(conversation, reason):
+        save_conversation(events, conversation)

@@ -5,6 +5,7 @@ from typing import Any
 from django.db.models import QuerySet
 
 from apps.conversations.models import Conversation, ConversationTombstone, Message
+from apps.conversations.queries import query_conversations
 from apps.conversations.serializers.entities import (
     ConversationSerializer,
     LastMessageSerializer,
@@ -12,6 +13,9 @@ from apps.conversations.serializers.entities import (
     TombstoneSerializer,
 )
 from apps.realtime.events import StudioEvents
+
+# Past this many conversations, a resynchronization costs less than an event for each.
+MAX_EVENT_COUNT = 50
 
 
 def save_conversation(events: StudioEvents, conversation: Conversation) -> None:
@@ -33,9 +37,14 @@ def save_conversations(events: StudioEvents, conversations: list[Conversation], 
 
 
 def change_conversations(events: StudioEvents, conversations: QuerySet[Conversation], **values: Any) -> None:
-    """Set `values` on any number of conversations in one UPDATE. Clients fetch them by resynchronizing."""
-    if conversations.exists():
+    """Set `values` on any number of conversations. Past MAX_EVENT_COUNT, clients resynchronize instead."""
+    ids = list(conversations.values_list("id", flat=True)[: MAX_EVENT_COUNT + 1])
+    if len(ids) > MAX_EVENT_COUNT:
         conversations.update(version=events.allocate_gap(), **values)
+        return
+    changed = query_conversations(events.studio_id).filter(id__in=ids)
+    changed.update(**values)
+    save_conversations(events, list(changed), fields=[])
 
 
 def delete_conversation(events: StudioEvents, conversation: Conversation) -> None:

@@ -1,8 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
-
-from django.db import connection
-
 from testing.api import post_webhook
 
 
@@ -35,18 +30,3 @@ def post_reply(api, conversation, body="See you at 18:00", **values):
 
 def post_status(studio, message_id, status, **data):
     return post_webhook(studio, "message.status", messageId=message_id, status=status, **data)
-
-
-def run_concurrently(functions):
-    """Start the functions at the same moment, each on its own connection, and return their results."""
-    barrier = Barrier(len(functions))
-
-    def run_function(function):
-        barrier.wait()
-        try:
-            return function()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(run_function, functions))

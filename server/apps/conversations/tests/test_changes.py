@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from apps.conversations import queries
 from apps.conversations.models import Conversation
+from apps.conversations.services import versioning
 from apps.conversations.services.versioning import change_conversations, delete_conversation
 from apps.conversations.tests.helpers import fetch_messages, patch_conversation, post_reply, post_status
 from apps.realtime.events import get_committed_sequence, lock_studio
@@ -40,7 +41,10 @@ def test_changes_hold_the_tombstone_of_a_deleted_conversation(agent_api, studio,
     assert (changes["results"], changes["tombstones"]) == ([], [tombstone])
 
 
-def test_mass_update_announces_a_gap_that_changes_fills(agent_api, studio, conversation, published_frames):
+def test_mass_update_announces_a_gap_that_changes_fills(
+    agent_api, studio, conversation, published_frames, monkeypatch
+):
+    monkeypatch.setattr(versioning, "MAX_EVENT_COUNT", 0)
     with lock_studio(studio.id) as events:
         change_conversations(events, Conversation.for_studio(studio.id), pinned=True)
 

@@ -5,17 +5,12 @@ from apps.contacts.models import Contact, Lead
 from apps.conversations.models import Conversation, Message
 from apps.conversations.services.delivery import deliver_queued_messages
 from apps.conversations.services.sending import send_message
-from apps.conversations.tests.helpers import (
-    fetch_conversation,
-    patch_conversation,
-    post_reply,
-    post_status,
-    run_concurrently,
-)
+from apps.conversations.tests.helpers import fetch_conversation, patch_conversation, post_reply, post_status
 from apps.notifications.models import DeviceToken
 from apps.realtime.events import get_committed_sequence, lock_studio
 from apps.tags.models import Tag
 from testing.api import JsonClient, post_inbound_message
+from testing.concurrency import run_concurrently
 from testing.factories import create_conversation, create_test_studio
 
 THREAD_COUNT = 5
@@ -35,7 +30,7 @@ def test_repeated_external_id_gives_one_message_one_push_and_one_answer(agent_ap
     ]
 
 
-def test_first_messages_of_a_stranger_create_one_contact(studio):
+def test_first_messages_of_an_unknown_number_create_one_contact(studio):
     run_concurrently([partial(post_inbound_message, studio)] * THREAD_COUNT)
 
     assert (Contact.objects.count(), Lead.objects.count()) == (1, 1)
@@ -69,10 +64,10 @@ def test_one_client_id_in_two_studios_is_no_server_error(agent_api, conversation
         with lock_studio(other_conversation.studio_id) as events:
             send_message(events, other_conversation, sender=None, body="Hello", message_id=message_id)
 
-    def lose_race(*arguments):
+    def insert_concurrently(*arguments, **expected_values):
         run_concurrently([send_in_other_studio])
 
-    monkeypatch.setattr("apps.conversations.services.sending.find_repeated_message", lose_race)
+    monkeypatch.setattr("apps.conversations.services.sending.find_repeated_row", insert_concurrently)
 
     assert post_reply(agent_api, conversation, id=message_id).status_code == 409
 

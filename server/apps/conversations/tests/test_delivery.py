@@ -4,10 +4,12 @@ import pytest
 from django.utils import timezone
 
 from apps.conversations.models import Message
-from apps.conversations.services.delivery import LEASE_DURATION, MAX_ATTEMPT_COUNT, lease_next_message
+from apps.conversations.services.delivery import lease_next_message
 from apps.conversations.services.statuses import record_message_status
 from apps.conversations.tasks import requeue_due_messages
-from apps.conversations.tests.helpers import post_reply, post_status, run_concurrently
+from apps.conversations.tests.helpers import post_reply, post_status
+from apps.gateway.retries import LEASE_DURATION, MAX_ATTEMPT_COUNT
+from testing.concurrency import run_concurrently
 
 REJECTION = {"code": "blocked", "message": "This number blocked the studio"}
 
@@ -166,7 +168,7 @@ def test_periodic_task_delivers_what_the_broker_lost(message, task_queue, run_de
     assert get_status(message) == "sent"
 
 
-def test_message_of_a_dead_worker_is_sent_when_its_lease_ends(message, run_deliveries, time_machine):
+def test_message_of_a_crashed_worker_is_sent_when_its_lease_ends(message, run_deliveries, time_machine):
     lease_next_message(message.conversation_id)
     run_deliveries()
     assert get_status(message) == "queued"

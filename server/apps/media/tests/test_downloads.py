@@ -7,6 +7,7 @@ from django.utils import timezone
 from werkzeug import Response
 
 from apps.conversations.models import Message
+from apps.gateway.retries import MAX_ATTEMPT_COUNT
 from apps.media import downloads
 from apps.media.models import Media
 from apps.media.tasks import download_media, requeue_due_downloads
@@ -77,7 +78,7 @@ def test_download_fails_after_five_retries(studio, gateway):
 
 def test_download_fails_once_every_lease_has_expired(studio):
     receive_media(studio)
-    Media.objects.update(attempt_count=downloads.MAX_ATTEMPT_COUNT)
+    Media.objects.update(attempt_count=MAX_ATTEMPT_COUNT)
 
     assert run_download().status == "failed"
 

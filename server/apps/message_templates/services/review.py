@@ -1,49 +1,25 @@
 """Submits templates to the gateway, outside the studio lock, and records the outcome of their review."""
 
-from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import F
-from django.utils import timezone
-
 from apps.gateway.client import (
-    MAX_RETRY_COUNT,
-    TIMEOUT_SECONDS,
+    GatewayError,
     GatewayRejectedError,
-    GatewayUnavailableError,
     post_to_gateway,
 )
+from apps.gateway.retries import acquire_lease, run_attempt
 from apps.message_templates.models import MessageTemplate
 from apps.realtime.events import lock_studio
 
-LEASE_DURATION = timedelta(seconds=2 * TIMEOUT_SECONDS)
 UNAVAILABLE_REASON = "The channel didn't answer. Submit the template again."
 
 
 def attempt_submission(template_id: UUID) -> int | None:
     """Submit the template if an attempt is due. Return the seconds until a retry, if one is needed."""
-    # A review can arrive before the response to the submission, and then takes the template out of this set.
-    unsubmitted = MessageTemplate.objects.filter(id=template_id, next_attempt_at__isnull=False)
-    now = timezone.now()
-    leased_count = unsubmitted.filter(next_attempt_at__lte=now).update(
-        next_attempt_at=now + LEASE_DURATION, attempt_count=F("attempt_count") + 1
-    )
-    template = unsubmitted.first() if leased_count else None
+    template = acquire_lease(MessageTemplate.objects.filter(id=template_id))
     if template is None:
         return None
-    try:
-        post_template(template)
-    except GatewayRejectedError as error:
-        record_submission_failure(template, str(error))
-    except GatewayUnavailableError as error:
-        if template.attempt_count <= MAX_RETRY_COUNT:
-            delay_seconds = error.get_retry_delay(template.attempt_count)
-            unsubmitted.update(next_attempt_at=timezone.now() + timedelta(seconds=delay_seconds))
-            return delay_seconds
-        record_submission_failure(template, UNAVAILABLE_REASON)
-    else:
-        unsubmitted.update(next_attempt_at=None)
-    return None
+    return run_attempt(template, call_gateway=post_template, record_failure=record_submission_failure)
 
 
 def post_template(template: MessageTemplate) -> None:
@@ -55,10 +31,12 @@ def post_template(template: MessageTemplate) -> None:
         "bodyText": template.body_text,
     }
     post_to_gateway("/templates", body, idempotency_key=str(template.id))
+    MessageTemplate.objects.filter(id=template.id).update(next_attempt_at=None)
 
 
-def record_submission_failure(template: MessageTemplate, reason: str) -> None:
+def record_submission_failure(template: MessageTemplate, error: GatewayError) -> None:
     """Reject the template, unless its review has arrived in the meantime."""
+    reason = str(error) if isinstance(error, GatewayRejectedError) else UNAVAILABLE_REASON
     with lock_studio(template.studio_id) as events:
         pending = MessageTemplate.objects.filter(id=template.id, status=MessageTemplate.Status.PENDING)
         if pending.update(

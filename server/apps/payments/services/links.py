@@ -12,6 +12,7 @@ from apps.conversations.queries import query_conversations
 from apps.conversations.services.sending import require_open_window, send_message
 from apps.core.clock import get_current_time
 from apps.core.errors import ApiError, ConflictError, NotFoundError, UnavailableError
+from apps.core.idempotency import find_repeated_row
 from apps.core.serializers import format_timestamp
 from apps.gateway.client import GatewayRejectedError, GatewayUnavailableError, post_to_gateway
 from apps.payments.models import LINK_LIFETIME, ClassOffer, Payment
@@ -92,12 +93,8 @@ def get_contact_conversation(studio_id: UUID, contact_id: UUID) -> Conversation:
 
 def find_repeated_payment(values: dict[str, Any]) -> Payment | None:
     """Return the payment that an earlier request created with the client's `id`."""
-    payment = Payment.objects.filter(id=values["id"]).first() if "id" in values else None
-    if payment is None:
-        return None
-    if payment.contact_id != values["contact_id"]:
-        raise NotFoundError(f"Payment with id={payment.id} does not belong to this contact.")
-    if payment.amount_minor != values.get("amount_minor", payment.amount_minor):
+    payment = find_repeated_row(Payment, values.get("id"), contact_id=values["contact_id"])
+    if payment and payment.amount_minor != values.get("amount_minor", payment.amount_minor):
         raise ConflictError(f"Payment with id={payment.id} already has amountMinor={payment.amount_minor}.")
     return payment
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from apps.conversations.models import Conversation
 from apps.conversations.queries import query_conversations, query_messages
 from apps.conversations.services.triage import flag_conversation
-from apps.conversations.services.versioning import save_message
+from apps.conversations.services.versioning import save_conversation, save_message
 from apps.core.clock import get_current_time
 from apps.payments.models import Payment
 from apps.realtime.events import StudioEvents, lock_studio
@@ -33,9 +33,27 @@ def advance_status(events: StudioEvents, payment: Payment, status: str) -> None:
         save_message(events, message)
 
 
+def get_payment_conversation(payment: Payment) -> Conversation:
+    return query_conversations(payment.studio_id).get(contact_id=payment.contact_id)
+
+
+def clear_failure_flag(events: StudioEvents, conversation: Conversation) -> None:
+    """Take the conversation out of Needs attention, unless another reason or failed link keeps it there."""
+    failed_links = conversation.contact.payments.filter(
+        status=Payment.Status.LINK_SENT, last_failed_at__isnull=False
+    )
+    if (
+        conversation.attention_reason == Conversation.AttentionReason.PAYMENT_FAILED
+        and not failed_links.exists()
+    ):
+        conversation.attention_reason = None
+        save_conversation(events, conversation)
+
+
 def record_paid(events: StudioEvents, payment: Payment, occurred_at: datetime) -> None:
     payment.paid_at = payment.paid_at or min(occurred_at, get_current_time())
     advance_status(events, payment, Payment.Status.PAID)
+    clear_failure_flag(events, get_payment_conversation(payment))
 
 
 def record_refunded(events: StudioEvents, payment: Payment, occurred_at: datetime) -> None:
@@ -48,7 +66,7 @@ def record_failed(events: StudioEvents, payment: Payment, occurred_at: datetime)
         return
     payment.last_failed_at = occurred_at
     payment.save()
-    conversation = query_conversations(events.studio_id).get(contact_id=payment.contact_id)
+    conversation = get_payment_conversation(payment)
     flag_conversation(events, conversation, reason=Conversation.AttentionReason.PAYMENT_FAILED)
 
 

@@ -1,14 +1,14 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
+from functools import partial
 from uuid import uuid4
 
 import pytest
-from django.db import connection
 
 from apps.conversations.models import Message
 from apps.payments.models import ClassOffer, Payment
 from apps.payments.tests.factories import send_link
 from testing.api import create_api_client
+from testing.concurrency import run_concurrently
 from testing.factories import create_conversation, create_member, create_test_studio
 
 
@@ -115,14 +115,9 @@ def test_repeat_returns_the_payment_even_after_the_window_closed(agent_api, conv
 def test_simultaneous_repeats_create_one_payment_and_one_message(agent, conversation):
     payment_id = uuid4()
 
-    def post_from_thread(api):
-        try:
-            return post_link(api, conversation, id=payment_id)
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(3) as executor:
-        responses = list(executor.map(post_from_thread, [create_api_client(agent) for _ in range(3)]))
+    responses = run_concurrently(
+        [partial(post_link, create_api_client(agent), conversation, id=payment_id) for _ in range(3)]
+    )
 
     assert [response.json()["url"] for response in responses] == [Payment.objects.get().url] * 3
     assert Message.objects.filter(kind="payment_link").count() == 1

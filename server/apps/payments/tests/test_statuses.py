@@ -8,6 +8,7 @@ from django.utils import timezone
 from apps.payments.models import Payment
 from apps.payments.tasks import expire_due_payments
 from apps.payments.tests.factories import post_payment_event, send_link
+from testing.api import post_inbound_message
 from testing.factories import create_test_studio
 
 
@@ -68,6 +69,41 @@ def test_failure_needs_attention(payment, conversation):
     post_payment_event(payment, "failed")
 
     assert get_attention_reason(conversation) == "payment_failed"
+
+
+def test_payment_after_a_failure_clears_the_flag(payment, published_frames):
+    post_payment_event(payment, "failed")
+
+    post_payment_event(payment, "paid")
+
+    assert published_frames[-1]["data"]["needsAttention"] is False
+
+
+def test_payment_keeps_the_flag_of_another_failed_link(payment, conversation):
+    conversation.refresh_from_db()
+    post_payment_event(send_link(conversation), "failed")
+    post_payment_event(payment, "failed")
+
+    post_payment_event(payment, "paid")
+
+    assert get_attention_reason(conversation) == "payment_failed"
+
+
+@pytest.mark.parametrize("is_failure_first", [True, False])
+def test_payment_keeps_the_flag_of_an_unanswered_message(
+    agent_api, studio, payment, conversation, is_failure_first
+):
+    agent_api.post(f"/conversations/{conversation.id}/pause", {"hours": 1})
+    steps = [
+        lambda: post_payment_event(payment, "failed"),
+        lambda: post_inbound_message(studio, conversation.contact.phone),
+    ]
+    for run_step in steps if is_failure_first else reversed(steps):
+        run_step()
+
+    post_payment_event(payment, "paid")
+
+    assert get_attention_reason(conversation) == "assistant_paused"
 
 
 def test_failure_after_payment_needs_no_attention(payment, conversation):

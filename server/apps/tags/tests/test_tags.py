@@ -2,7 +2,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
-from apps.tags import services
+from apps.conversations.services import versioning
 from testing.factories import create_conversation
 
 
@@ -77,7 +77,7 @@ def test_deletion_announces_each_of_a_few_conversations(agent_api, studio, publi
 def test_resynchronization_after_a_deletion_returns_the_remaining_tags(
     agent_api, studio, monkeypatch, max_event_count
 ):
-    monkeypatch.setattr(services, "MAX_EVENT_COUNT", max_event_count)
+    monkeypatch.setattr(versioning, "MAX_EVENT_COUNT", max_event_count)
     deleted_id, kept_id = create_tag_id(agent_api), create_tag_id(agent_api, "VIP")
     create_tagged_conversations(agent_api, studio, [deleted_id, kept_id], count=2)
     create_conversation(studio)
@@ -91,7 +91,7 @@ def test_resynchronization_after_a_deletion_returns_the_remaining_tags(
 
 def test_deletion_updates_many_conversations_with_one_statement(agent_api, studio):
     tag_id = create_tag_id(agent_api)
-    create_tagged_conversations(agent_api, studio, [tag_id], count=services.MAX_EVENT_COUNT + 1)
+    create_tagged_conversations(agent_api, studio, [tag_id], count=versioning.MAX_EVENT_COUNT + 1)
 
     with CaptureQueriesContext(connection) as queries:
         agent_api.delete(f"/tags/{tag_id}")

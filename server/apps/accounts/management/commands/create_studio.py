@@ -10,10 +10,11 @@ from apps.accounts.emails import EmailError, send_invitation
 from apps.accounts.models import Member
 from apps.accounts.serializers import NormalizedEmailField
 from apps.accounts.services.studios import create_invitation, create_studio
+from apps.core.text import collapse_whitespace
 
 
 def parse_name(value: str) -> str:
-    name = " ".join(value.split())
+    name = collapse_whitespace(value)
     if not 1 <= len(name) <= 100:
         raise CommandError(f"--name must have 1 to 100 characters, got {len(name)}.")
     return name
