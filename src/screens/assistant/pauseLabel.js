@@ -1,14 +1,13 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { formatTime } from '../../utils/dates';
+import { formatShortWeekday, formatTime } from '../../utils/dates';
 
 // The server stores "until resumed" as a date in the year 9999.
 const INDEFINITE_FROM_MS = Date.UTC(9000, 0);
-const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
 
 /** "Paused", "Paused until 10:35", or "Paused until Tue 10:35" when the pause ends on another day. */
 export function formatPauseLabel(pauseEndMs, now) {
   if (pauseEndMs >= INDEFINITE_FROM_MS) return 'Paused';
-  const day = isSameDay(pauseEndMs, now) ? '' : `${weekdayFormat.format(pauseEndMs)} `;
+  const day = isSameDay(pauseEndMs, now) ? '' : `${formatShortWeekday(pauseEndMs)} `;
   return `Paused until ${day}${formatTime(pauseEndMs)}`;
 }

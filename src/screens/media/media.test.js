@@ -93,7 +93,7 @@ test('Back from the preview lists the sources again', async () => {
   await renderConversation();
   await chooseSource('Document');
 
-  fireEvent.press(screen.getAllByRole('button', { name: 'Back' }).at(-1));
+  await pressControl('button', 'Back');
 
   expect(await screen.findByRole('button', { name: 'Library' })).toBeOnTheScreen();
 });

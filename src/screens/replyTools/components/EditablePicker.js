@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { SHEET_PADDING } from '../../../components/Sheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { MIN_TARGET_SIZE } from '../../../theme';
+import { MIN_TARGET_SIZE, SHEET_PADDING } from '../../../theme';
 import { useCanEdit } from '../hooks/useCanEdit';
 
 /**
