@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 
 import { api } from '../api/api';
 import { createHttpClient } from '../api/httpClient';
+import { addQueryRetryListeners } from '../realtime/queryRetry';
 import { createRealtime } from '../realtime/realtime';
 import { addCacheListeners } from './cache/listeners';
 import { addConversationListeners } from './conversations/listeners';
@@ -34,6 +35,7 @@ export function createStore(services) {
   addSessionListeners(listeners.startListening);
   addConversationListeners(listeners.startListening);
   addCacheListeners(listeners.startListening);
+  addQueryRetryListeners(listeners.startListening);
   addTypingListeners(listeners.startListening);
   addUploadListeners(listeners.startListening);
 
