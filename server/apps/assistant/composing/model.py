@@ -16,6 +16,7 @@ from apps.payments.models import ClassOffer
 
 logger = logging.getLogger(__name__)
 
+MAX_LEARNING_COUNT = 12
 # A shorter instruction, such as "offer the trial", can occur in an ordinary sentence.
 MIN_QUOTED_WORD_COUNT = 4
 URL_PATTERN = re.compile(r"(?:https?://|www\.)[^\s\"\\]*[\w/]", re.IGNORECASE)
@@ -23,7 +24,9 @@ NUMBER = r"\d+(?:[.,]\d+)*"
 
 
 def compose_with_model(prompt: Prompt) -> Decision:
-    learnings = search_learnings(prompt.studio.id, f"{prompt.question_text}\n{prompt.instruction}")
+    learnings = search_learnings(
+        prompt.studio.id, f"{prompt.question_text}\n{prompt.instruction}", MAX_LEARNING_COUNT
+    )
     classes = list_classes(prompt.studio.id)
     knowledge = model_prompt.describe_knowledge(prompt, learnings, classes)
     try:
@@ -36,7 +39,7 @@ def compose_with_model(prompt: Prompt) -> Decision:
     except ModelError as error:
         logger.warning("The model failed for studio_id=%s. %s", prompt.studio.id, error)
         return NoReply(AssistantRequest.Reason.MODEL_FAILED)
-    return TextReply(completion, learning=match_learning(prompt.question_text, learnings))
+    return TextReply(completion, learning=match_learning(prompt.question_text, learnings, prompt.studio.name))
 
 
 def resolve_tool_call(call: ToolCall, classes: list[ClassOffer]) -> Decision:

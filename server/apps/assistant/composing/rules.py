@@ -11,6 +11,7 @@ from apps.assistant.knowledge.vocabulary import INSTRUCTION_WORDS
 from apps.assistant.models import MAX_QUESTION_LENGTH, AssistantRequest
 from apps.payments.money import format_amount
 
+MAX_CANDIDATE_COUNT = 30
 MAX_LISTED_CLASS_COUNT = 15
 UNKNOWN_ANSWER = NoReply(AssistantRequest.Reason.UNKNOWN_ANSWER)
 
@@ -37,8 +38,9 @@ def answer_from_knowledge(studio: Studio, text: str) -> Decision:
     if len(text) > MAX_QUESTION_LENGTH:
         return UNKNOWN_ANSWER
     match = match_catalogue(text, list_classes(studio.id))
+    candidates = search_learnings(studio.id, text, MAX_CANDIDATE_COUNT)
     # A learning overrides the catalogue only if it asks the same thing, not if it merely names the class.
-    if learning := match_learning(text, search_learnings(studio.id, text), is_strict=match is not None):
+    if learning := match_learning(text, candidates, studio.name, is_strict=match is not None):
         return TextReply(learning.answer, learning=learning)
     if match is None:
         return UNKNOWN_ANSWER

@@ -3,8 +3,16 @@
 from typing import NamedTuple
 
 from apps.assistant.knowledge import intents
-from apps.assistant.knowledge.terms import correct_spelling, extract_terms, get_generic_terms
-from apps.assistant.knowledge.vocabulary import CATALOGUE_WORDS, LOCATION_TERM, PRICE_TERM, TIME_TERM
+from apps.assistant.knowledge.clauses import REQUEST_PATTERN
+from apps.assistant.knowledge.query import parse_query
+from apps.assistant.knowledge.terms import extract_terms, get_vocabulary_terms
+from apps.assistant.knowledge.vocabulary import (
+    CATALOGUE_WORDS,
+    CAUTION_WORDS,
+    CLASS_TERM,
+    DATE_WORDS,
+    PRICE_TERM,
+)
 from apps.payments.models import ClassOffer
 
 
@@ -15,23 +23,27 @@ class CatalogueMatch(NamedTuple):
 
 
 def match_catalogue(text: str, classes: list[ClassOffer]) -> CatalogueMatch | None:
-    if not classes or intents.is_negated(text):
-        return None
     titles = [offer.title for offer in classes]
-    topic = correct_spelling(intents.remove_booking_words(text), titles)
-    terms, catalogue_terms, *title_terms = extract_terms([topic, " ".join(CATALOGUE_WORDS), *titles])
-    if terms & {TIME_TERM, LOCATION_TERM}:
+    query = parse_query(text, [*titles, *intents.BOOKING_WORDS])
+    if not classes or query is None or intents.is_negated(text) or query.is_status_question:
         return None
+    topic_terms, *title_terms = extract_terms([intents.remove_booking_words(query.request), *titles])
+    # A caution term or a date counts even in a remark: "I'm free on Saturday, can I book the trial?".
+    terms = topic_terms | (query.remark_terms & get_vocabulary_terms(CAUTION_WORDS | DATE_WORDS))
 
     is_price_question = PRICE_TERM in terms
-    is_booking = intents.is_booking_request(text) and not is_price_question
-    # A term that no title has, such as "refund" or "parking", leaves no class.
-    name_terms = terms - catalogue_terms - get_generic_terms()
+    is_booking = intents.is_booking_request(query.request) and not is_price_question
+    catalogue_terms = get_vocabulary_terms(CATALOGUE_WORDS)
+    # A term that no title has, such as "refund" or "saturday", leaves no class.
+    name_terms = terms - catalogue_terms or query.remark_terms - catalogue_terms
     if not name_terms:
         return CatalogueMatch(classes, is_booking=False) if is_booking or is_price_question else None
+
     titled_classes = list(zip(classes, title_terms, strict=True))
-    exact_matches = [offer for offer, title in titled_classes if name_terms <= title <= terms]
-    partial_matches = [offer for offer, title in titled_classes if name_terms <= title]
-    if not partial_matches:
+    if exact_matches := [offer for offer, title in titled_classes if name_terms == title - catalogue_terms]:
+        return CatalogueMatch(exact_matches, is_booking)
+    # "Do you have mats?" does not ask about "Mat Pilates".
+    if REQUEST_PATTERN.search(query.request) and not (is_booking or is_price_question or CLASS_TERM in terms):
         return None
-    return CatalogueMatch(exact_matches or partial_matches, is_booking)
+    partial_matches = [offer for offer, title in titled_classes if name_terms <= title]
+    return CatalogueMatch(partial_matches, is_booking) if partial_matches else None

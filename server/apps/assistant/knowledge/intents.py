@@ -2,7 +2,7 @@
 
 import re
 
-from apps.assistant.knowledge.terms import normalize_text
+from apps.assistant.knowledge.terms import normalize_text, replace_phrases
 
 GREETING = r"(?:hi+|hello+|hey+|hiya|good (?:morning|afternoon|evening)|morning)(?: there| all| everyone)?"
 THANKS = (
@@ -21,11 +21,18 @@ PERSON_PATTERN = re.compile(
     rf"|^(?:{PERSON})(?: please)?$"
 )
 NEGATION_PATTERN = re.compile(
-    r"\b(?:no|not(?! sure)|never|nor|without|against|cannot|(?:do|does|did|is|are|was|were|ca|wo|could|would"
+    r"\b(?:no|not|never|nor|without|against|cannot|(?:do|does|did|is|are|was|were|ca|wo|could|would"
     r"|should|have|has)nt)\b"
 )
+# A question about what happened, or about the customer's own account, has no general answer.
+STATUS_PATTERN = re.compile(
+    r"\b(?:did|was|were|been|am i(?! allowed| able| supposed| required| too| old))\b"
+    r"(?! (?:just )?(?:wondering|hoping|thinking|looking))"
+)
+BOOKING_WORDS = ("book", "buy", "purchase", "reserve", "register", "enrol", "enroll")
 BOOKING_PATTERN = re.compile(
-    r"\b(?:book|buy|purchase|reserve|pay for|sign (?:me |us )?up|(?:payment )?link)\b"
+    rf"\b(?:{'|'.join(BOOKING_WORDS)}|pay for|sign (?:me |us )?up|put (?:me|us) down|ill take"
+    r"|(?<=to )schedule|(?:payment )?link)\b"
 )
 # "Do I have to book?" asks about booking and does not book.
 BOOKING_INQUIRY_PATTERN = re.compile(r"\b(?:do (?:i|we|you) (?:need|have)|should (?:i|we)|if|did)\b")
@@ -56,7 +63,11 @@ def is_person_request(text: str) -> bool:
 
 
 def is_negated(text: str) -> bool:
-    return NEGATION_PATTERN.search(normalize_text(text)) is not None
+    return NEGATION_PATTERN.search(replace_phrases(text)) is not None
+
+
+def is_status_question(text: str) -> bool:
+    return STATUS_PATTERN.search(normalize_text(text)) is not None
 
 
 def is_booking_request(text: str) -> bool:
@@ -65,4 +76,4 @@ def is_booking_request(text: str) -> bool:
 
 
 def remove_booking_words(text: str) -> str:
-    return BOOKING_PATTERN.sub("", normalize_text(text))
+    return BOOKING_PATTERN.sub("", replace_phrases(text))

@@ -3,109 +3,156 @@
 import re
 from typing import NamedTuple
 
-from apps.assistant.knowledge.intents import is_negated
+from apps.assistant.knowledge import vocabulary
+from apps.assistant.knowledge.intents import is_negated, is_status_question
+from apps.assistant.knowledge.query import Query, parse_query
 from apps.assistant.knowledge.terms import (
     Terms,
-    correct_spelling,
-    extract_term_lists,
+    extract_term_groups,
     extract_terms,
-    get_generic_terms,
+    get_vocabulary_terms,
     normalize_text,
-    weigh_terms,
 )
-from apps.assistant.knowledge.vocabulary import PRICE_TERM
 from apps.assistant.models import Learning
 
-# The share of the text's terms that the learning's question or answer must contain.
-MIN_TEXT_COVERAGE = 0.75
-# The share of the terms of the learning's question that the text must contain.
-MIN_QUESTION_COVERAGE = 0.55
-# A lower share suffices with the question's first topic term: "cancel" in "cancel my membership".
-MIN_QUESTION_COVERAGE_WITH_LEADING_TERM = 0.4
+GENERIC_TERM_WEIGHT = 0.1
+BROAD_TERM_WEIGHT = 0.4
+# The weighted share of the terms of the learning's question that the text must contain.
+MIN_QUESTION_COVERAGE = 0.45
+# Each further generic term that the learning lacks makes another question likelier.
+MAX_UNEXPLAINED_TERM_COUNT = 2
 # The lead in score that the best learning must have over the next one.
-MIN_SCORE_MARGIN = 0.2
-# The weight of an unknown term in the statement that precedes a question.
-BACKGROUND_WEIGHT = 0.25
-BACKGROUND_PATTERN = re.compile(
-    r"(?:(?:hi|hello|hey)\W+)?(?:i|im|my|we)\b[^?]*?[,.!\n]\s*"
-    r"(?=(?:is|are|do|does|can|could|how|what|when|where|which)\b)",
-    re.IGNORECASE,
-)
-PRICE_PATTERN = re.compile(r"[€$£¥]|\bfree\b", re.IGNORECASE)
+MIN_SCORE_MARGIN = 0.25
+
+# An answer that matches a pattern answers that type of question, whatever its own question asks.
+ANSWER_TYPE_PATTERNS = {
+    vocabulary.PRICE_TERM: re.compile(r"[€$£¥%]|\b(?:free|included)\b", re.IGNORECASE),
+    vocabulary.TIME_TERM: re.compile(r"\d:\d\d|\d ?[ap]m\b|\b(?:before|after|until)\b", re.IGNORECASE),
+    vocabulary.DURATION_TERM: re.compile(r"\b(?:minute|hour|day|week|month|year)s?\b", re.IGNORECASE),
+    vocabulary.LOCATION_TERM: re.compile(
+        r"\b(?:(?:at|in|on) (?:the|our)|at reception|next to|behind|street|floor)\b", re.IGNORECASE
+    ),
+}
+
+
+class Candidate(NamedTuple):
+    learning: Learning
+    question_terms: Terms
+    # The runs of adjacent terms in the question. The text needs a term of each: "socks" of "grip socks".
+    required_groups: list[Terms]
+    # The terms of the question, the answer and the studio's name, and the types that the answer suits.
+    known_terms: Terms
 
 
 class Match(NamedTuple):
     learning: Learning
-    text_coverage: float
     question_coverage: float
-    has_leading_term: bool
-
-    @property
-    def score(self) -> float:
-        return self.text_coverage + self.question_coverage
-
-    @property
-    def is_sufficient(self) -> bool:
-        minimum = MIN_QUESTION_COVERAGE_WITH_LEADING_TERM if self.has_leading_term else MIN_QUESTION_COVERAGE
-        return self.text_coverage >= MIN_TEXT_COVERAGE and self.question_coverage >= minimum
+    score: float
 
 
-def split_background(text: str) -> tuple[str, str]:
-    """Split "I'm driving over, is there parking?" into its opening statement and its request."""
-    match = BACKGROUND_PATTERN.match(text)
-    return (match[0], text[match.end() :]) if match else ("", text)
+def list_required_groups(groups: list[Terms]) -> list[Terms]:
+    generic_terms = get_vocabulary_terms(vocabulary.GENERIC_WORDS)
+    if all(group <= generic_terms for group in groups):
+        # In "Can I visit the studio first?", each term is needed.
+        return [frozenset({term}) for group in groups for term in group]
+    optional_terms = generic_terms | get_vocabulary_terms(vocabulary.OPTIONAL_WORDS)
+    return [group - optional_terms for group in groups if group - optional_terms]
 
 
-def measure_text_coverage(background_terms: Terms, request_terms: Terms, known_terms: Terms) -> float:
-    known_weight = weigh_terms((background_terms | request_terms) & known_terms)
-    unknown_weight = weigh_terms(request_terms - known_terms)
-    unknown_weight += BACKGROUND_WEIGHT * weigh_terms(background_terms - request_terms - known_terms)
-    return known_weight / (known_weight + unknown_weight)
+def build_candidates(learnings: list[Learning], studio_name: str) -> list[Candidate]:
+    questions = extract_term_groups([learning.question for learning in learnings])
+    name_terms, *answers = extract_terms([studio_name, *(learning.answer for learning in learnings)])
+    candidates = []
+    for learning, groups, answer_terms in zip(learnings, questions, answers, strict=True):
+        types = {term for term, pattern in ANSWER_TYPE_PATTERNS.items() if pattern.search(learning.answer)}
+        question_terms = frozenset().union(*groups)
+        known_terms = question_terms | answer_terms | name_terms | types
+        candidates.append(Candidate(learning, question_terms, list_required_groups(groups), known_terms))
+    return candidates
 
 
-def score_learnings(text: str, learnings: list[Learning]) -> list[Match]:
-    """Score each learning whose question shares a term with `text`."""
-    questions = [learning.question for learning in learnings]
-    answers = [learning.answer for learning in learnings]
-    parts = [correct_spelling(part, questions + answers) for part in split_background(text)]
-    background_terms, request_terms, *answer_term_sets = extract_terms([*parts, *answers])
-    text_terms = background_terms | request_terms
+def weigh_terms(terms: Terms) -> float:
+    generic_terms = terms & get_vocabulary_terms(vocabulary.GENERIC_WORDS)
+    broad_terms = terms & get_vocabulary_terms(vocabulary.BROAD_WORDS)
+    specific_terms = terms - generic_terms - broad_terms
+    return (
+        len(specific_terms) + BROAD_TERM_WEIGHT * len(broad_terms) + GENERIC_TERM_WEIGHT * len(generic_terms)
+    )
 
-    matches = []
-    for learning, question_term_list, answer_terms in zip(
-        learnings, extract_term_lists(questions), answer_term_sets, strict=True
+
+def find_shared_terms(terms: Terms, candidate: Candidate) -> Terms:
+    """Return the terms of the question that `terms` has, or raises by a subtopic: "pay" by "cash"."""
+    topic_terms = [
+        get_vocabulary_terms(frozenset({topic}))
+        for topic, words in vocabulary.SUBTOPIC_WORDS.items()
+        if terms & candidate.known_terms & get_vocabulary_terms(words)
+    ]
+    return candidate.question_terms & terms.union(*topic_terms)
+
+
+def measure_question_coverage(terms: Terms, candidate: Candidate) -> float:
+    shared_terms = find_shared_terms(terms, candidate)
+    if not shared_terms or any(shared_terms.isdisjoint(group) for group in candidate.required_groups):
+        return 0
+    return weigh_terms(shared_terms) / weigh_terms(candidate.question_terms)
+
+
+def has_contrast(terms: Terms, candidate: Candidate) -> bool:
+    """Whether `terms` and the question name different members of a contrast group."""
+    groups = [get_vocabulary_terms(words) for words in vocabulary.CONTRAST_GROUPS]
+    return any(
+        terms & group and candidate.question_terms & group and not terms & candidate.question_terms & group
+        for group in groups
+    )
+
+
+def explains_terms(candidate: Candidate, terms: Terms) -> bool:
+    """Whether the learning mentions all that `terms` asks about: "parking" does not explain "bicycle"."""
+    generic_terms = get_vocabulary_terms(vocabulary.GENERIC_WORDS)
+    if candidate.question_terms <= generic_terms | get_vocabulary_terms(vocabulary.BROAD_WORDS):
+        # In "How long is a class?" or "Where is the studio?", the generic term is the topic.
+        generic_terms -= get_vocabulary_terms(vocabulary.SUBJECT_WORDS)
+    if not any(term.isdigit() for term in candidate.question_terms):
+        terms = frozenset(term for term in terms if not term.isdigit())
+    unexplained_terms = terms - candidate.known_terms
+    return unexplained_terms <= generic_terms and len(unexplained_terms) <= MAX_UNEXPLAINED_TERM_COUNT
+
+
+def score_candidate(query: Query, candidate: Candidate) -> Match | None:
+    question = candidate.learning.question
+    if query.is_negated != is_negated(question) or (
+        query.is_status_question and not is_status_question(question)
     ):
-        question_terms = frozenset(question_term_list)
-        if text_terms.isdisjoint(question_terms):
-            continue
-        known_terms = question_terms | answer_terms
-        if PRICE_PATTERN.search(learning.answer):
-            known_terms |= {PRICE_TERM}
-        leading_term = next((term for term in question_term_list if term not in get_generic_terms()), None)
-        matches.append(
-            Match(
-                learning,
-                text_coverage=measure_text_coverage(background_terms, request_terms, known_terms),
-                question_coverage=weigh_terms(text_terms & question_terms) / weigh_terms(question_terms),
-                has_leading_term=leading_term in text_terms,
-            )
-        )
-    return matches
+        return None
+    if weigh_terms(query.denied_terms & candidate.question_terms) >= 1 and not is_negated(question):
+        return None
+    # The remarks count only if the request needs them: "I'm pregnant, can I come?".
+    for terms in (query.request_terms, query.request_terms | query.remark_terms):
+        coverage = measure_question_coverage(terms, candidate)
+        if coverage >= MIN_QUESTION_COVERAGE:
+            if has_contrast(terms, candidate) or not explains_terms(candidate, terms):
+                return None
+            text_coverage = weigh_terms(terms & candidate.question_terms) / weigh_terms(terms)
+            return Match(candidate.learning, coverage, score=coverage + text_coverage)
+    return None
 
 
-def match_learning(text: str, learnings: list[Learning], *, is_strict: bool = False) -> Learning | None:
+def match_learning(
+    text: str, learnings: list[Learning], studio_name: str, *, is_strict: bool = False
+) -> Learning | None:
     """With `is_strict`, `text` must contain every term of the learning's question."""
     normalized = normalize_text(text)
     for learning in learnings:
         if normalized and normalize_text(learning.question) == normalized:
             return learning
 
+    query = parse_query(text, (f"{learning.question} {learning.answer}" for learning in learnings))
+    if query is None:
+        return None
     matches = [
         match
-        for match in score_learnings(text, learnings)
-        if match.is_sufficient
-        and (match.question_coverage == 1 or not is_strict)
-        and is_negated(match.learning.question) == is_negated(text)
+        for candidate in build_candidates(learnings, studio_name)
+        if (match := score_candidate(query, candidate)) and (match.question_coverage == 1 or not is_strict)
     ]
     if not matches:
         return None

@@ -3,22 +3,32 @@ from uuid import UUID
 from django.contrib.postgres.search import SearchQuery, SearchRank, TrigramSimilarity
 from django.db.models import F
 
-from apps.assistant.knowledge.terms import SYNONYM_WORDS, extract_terms, split_words
+from apps.assistant.knowledge.spelling import correct_spelling
+from apps.assistant.knowledge.terms import extract_terms, normalize_text, replace_phrases
+from apps.assistant.knowledge.vocabulary import FILLER_WORDS, GENERIC_WORDS, KNOWN_WORDS, SYNONYM_WORDS
 from apps.assistant.models import MAX_QUESTION_LENGTH, Learning
 from apps.payments.models import ClassOffer
 
-MAX_CANDIDATE_COUNT = 12
+
+def list_search_words(text: str) -> list[str]:
+    """Return the words of `text` as typed and as corrected, and their synonyms."""
+    corrected = correct_spelling(text, KNOWN_WORDS)
+    [terms] = extract_terms([corrected])
+    synonyms = [word for term in terms - GENERIC_WORDS for word in SYNONYM_WORDS.get(term, [])]
+    return sorted(
+        {*normalize_text(text).split(), *replace_phrases(corrected).split(), *synonyms} - FILLER_WORDS
+    )
 
 
-def search_learnings(studio_id: UUID, text: str) -> list[Learning]:
+def search_learnings(studio_id: UUID, text: str, limit: int) -> list[Learning]:
     """Return the studio's approved learnings that are nearest to `text`, by full text and trigram rank."""
     text = text[-MAX_QUESTION_LENGTH:]
-    [terms] = extract_terms([text])
-    words = {*split_words(text), *(synonym for term in terms for synonym in SYNONYM_WORDS.get(term, []))}
-    query = SearchQuery(" or ".join(sorted(words)), search_type="websearch", config="english")
-    rank = SearchRank(F("search_vector"), query) + TrigramSimilarity("question", text)
+    words = list_search_words(text)
+    query = SearchQuery(" or ".join(words), search_type="websearch", config="english")
+    # ts_rank divides by the number of words, which would let the trigrams of function words decide.
+    rank = SearchRank(F("search_vector"), query) * len(words) + TrigramSimilarity("question", text)
     learnings = Learning.for_studio(studio_id).filter(status=Learning.Status.APPROVED)
-    return list(learnings.defer("search_vector").order_by(rank.desc(), "id")[:MAX_CANDIDATE_COUNT])
+    return list(learnings.defer("search_vector").order_by(rank.desc(), "id")[:limit])
 
 
 def list_classes(studio_id: UUID) -> list[ClassOffer]:

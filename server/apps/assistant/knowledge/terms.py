@@ -3,20 +3,14 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from difflib import get_close_matches
-from functools import cache
+from functools import cache, lru_cache
+from itertools import groupby
 
 from django.db import connection
 
 from apps.assistant.knowledge import vocabulary
 
 Terms = frozenset[str]
-
-GENERIC_TERM_WEIGHT = 0.25
-MIN_CORRECTABLE_LENGTH = 4
-# Accepts one transposition in six letters, but not one substitution in five.
-MIN_SPELLING_SIMILARITY = 0.82
-SYNONYM_WORDS = {word: group.split() for group in vocabulary.SYNONYM_GROUPS for word in group.split()}
 
 
 def normalize_text(text: str) -> str:
@@ -26,11 +20,12 @@ def normalize_text(text: str) -> str:
     return " ".join(re.findall(r"[^\W_]+", unaccented))
 
 
-def split_words(text: str) -> list[str]:
+@lru_cache(maxsize=4096)
+def replace_phrases(text: str) -> str:
     text = normalize_text(text)
-    for pattern, word in vocabulary.PHRASES.items():
-        text = re.sub(rf"\b(?:{pattern})\b", word, text)
-    return text.split()
+    for pattern, replacement in vocabulary.PHRASES.items():
+        text = " ".join(pattern.sub(f" {replacement} ", text).split())
+    return text
 
 
 def stem_words(words: Iterable[str]) -> dict[str, str]:
@@ -41,7 +36,7 @@ def stem_words(words: Iterable[str]) -> dict[str, str]:
         )
         rows = cursor.fetchall()
     return {
-        word: stems[0] if stems else word
+        word: stems[0] if stems and word not in vocabulary.STATUS_WORDS else word
         for word, stems in rows
         if stems or word in vocabulary.SIGNIFICANT_STOP_WORDS
     }
@@ -50,42 +45,37 @@ def stem_words(words: Iterable[str]) -> dict[str, str]:
 @cache
 def get_synonym_terms() -> dict[str, str]:
     """Map the stem of each word with synonyms to the first word of its group."""
-    return {stem: SYNONYM_WORDS[word][0] for word, stem in stem_words(SYNONYM_WORDS).items()}
+    return {
+        stem: vocabulary.SYNONYM_WORDS[word][0] for word, stem in stem_words(vocabulary.SYNONYM_WORDS).items()
+    }
 
 
-def extract_term_lists(texts: list[str]) -> list[list[str]]:
-    """Return the terms of each of `texts` in their order, in one query."""
-    word_lists = [split_words(text) for text in texts]
-    stems = stem_words({word for words in word_lists for word in words} - vocabulary.FILLER_WORDS)
-    synonym_terms = get_synonym_terms()
+def map_words_to_terms(words: Iterable[str]) -> dict[str, str]:
+    """Filler and stop words are left out."""
+    stems = stem_words(set(words) - vocabulary.FILLER_WORDS)
+    return {word: get_synonym_terms().get(stem, stem) for word, stem in stems.items()}
+
+
+def extract_term_groups(texts: list[str]) -> list[list[Terms]]:
+    """Return the runs of adjacent terms: {cancel} and {private, class} in "cancel a private class"."""
+    word_lists = [replace_phrases(text).split() for text in texts]
+    terms = map_words_to_terms(word for words in word_lists for word in words)
     return [
-        [synonym_terms.get(stems[word], stems[word]) for word in words if word in stems]
+        [
+            frozenset(terms[word] for word in run)
+            for is_term, run in groupby(words, terms.__contains__)
+            if is_term
+        ]
         for words in word_lists
     ]
 
 
 def extract_terms(texts: list[str]) -> list[Terms]:
-    return [frozenset(terms) for terms in extract_term_lists(texts)]
+    """Return the terms of each of `texts`, in one query."""
+    return [frozenset().union(*groups) for groups in extract_term_groups(texts)]
 
 
 @cache
-def get_generic_terms() -> Terms:
-    return extract_terms([" ".join(vocabulary.GENERIC_WORDS)])[0]
-
-
-def weigh_terms(terms: Terms) -> float:
-    return sum(GENERIC_TERM_WEIGHT if term in get_generic_terms() else 1 for term in terms)
-
-
-def correct_spelling(text: str, reference_texts: Iterable[str]) -> str:
-    """Return the words of `text`, each misspelling of a word of `reference_texts` replaced by that word."""
-    known_words = {word for reference in reference_texts for word in normalize_text(reference).split()}
-    known_words |= vocabulary.FILLER_WORDS | vocabulary.GENERIC_WORDS | SYNONYM_WORDS.keys()
-
-    def correct_word(word: str) -> str:
-        if word in known_words or len(word) < MIN_CORRECTABLE_LENGTH or not word.isalpha():
-            return word
-        options = [known for known in known_words if known[0] == word[0] and abs(len(known) - len(word)) <= 1]
-        return next(iter(get_close_matches(word, options, 1, MIN_SPELLING_SIMILARITY)), word)
-
-    return " ".join(correct_word(word) for word in split_words(text))
+def get_vocabulary_terms(words: frozenset[str]) -> Terms:
+    """Return the terms of a list of the vocabulary."""
+    return frozenset(map_words_to_terms(words).values())
