@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
 from django.utils import timezone
@@ -7,12 +8,20 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from apps.accounts.models import AuthSession, Member
 
+# Every request runs this query, and building it through the ORM took a quarter of an inbox page's time.
+MEMBER_QUERY = """
+    SELECT member.* FROM accounts_member member
+    JOIN accounts_authsession session ON session.user_id = member.user_id
+    WHERE member.id = %s AND member.access_version = %s AND session.id = %s AND member.status <> 'removed'
+"""
+
 
 @dataclass(frozen=True)
 class TokenClaims:
     member_id: UUID
     session_id: UUID
     access_version: int
+    expiry_timestamp: int
 
 
 def issue_token(*, member: Member, session_id: UUID) -> str:
@@ -31,22 +40,25 @@ def issue_token(*, member: Member, session_id: UUID) -> str:
 def decode_token(encoded_token: str) -> TokenClaims | None:
     """Verify the signature and expiry, without reading the database."""
     try:
-        token = AccessToken(encoded_token)  # type: ignore[arg-type]
+        claims = verify_token(encoded_token)
     except TokenError:
         return None
+    return claims if claims.expiry_timestamp > timezone.now().timestamp() else None
+
+
+@lru_cache(maxsize=4096)
+def verify_token(encoded_token: str) -> TokenClaims:
+    """Raise TokenError for an invalid token, so that only valid ones are cached."""
+    token = AccessToken(encoded_token)  # type: ignore[arg-type]
     return TokenClaims(
         member_id=UUID(token["memberId"]),
         session_id=UUID(token["sessionId"]),
         access_version=token["accessVersion"],
+        expiry_timestamp=token["exp"],
     )
 
 
 def find_member(claims: TokenClaims) -> Member | None:
     """Return the member, or None once the membership is removed or the session is revoked."""
-    members = Member.objects.select_related("studio").filter(
-        id=claims.member_id,
-        status__in=[Member.Status.INVITED, Member.Status.ACTIVE],
-        access_version=claims.access_version,
-        user__auth_sessions=claims.session_id,
-    )
+    members = Member.objects.raw(MEMBER_QUERY, [claims.member_id, claims.access_version, claims.session_id])
     return next(iter(members), None)

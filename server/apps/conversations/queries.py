@@ -29,6 +29,10 @@ ROW_FIELDS = [
     "last_member_message_at",
     "assistant_paused_until",
 ]
+# Resolved once, not per request. It spans all studios, so use it only through filter_conversations.
+CONVERSATION_ROWS = Conversation.objects.annotate(  # type: ignore[no-redef]
+    contact_name=F("contact__name"), contact_phone=F("contact__phone")
+).values_list(*ROW_FIELDS, named=True)
 
 
 def query_conversations(studio_id: UUID) -> QuerySet[Conversation]:
@@ -63,12 +67,7 @@ def filter_conversations(
     condition = build_filter_condition(filter_name, member)
     if tag_id:
         condition &= Q(tag_ids__contains=[tag_id])
-    return (
-        Conversation.for_studio(member.studio_id)
-        .filter(condition, archived=archived)
-        .annotate(contact_name=F("contact__name"), contact_phone=F("contact__phone"))  # type: ignore[no-redef]
-        .values_list(*ROW_FIELDS, named=True)
-    )
+    return CONVERSATION_ROWS.filter(condition, studio_id=member.studio_id, archived=archived)
 
 
 def count_conversations(member: Member) -> dict[str, int]:
