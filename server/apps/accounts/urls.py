@@ -1,6 +1,6 @@
 from django.urls import path
 
-from apps.accounts.views import identity, members, pages, sessions
+from apps.accounts.views import authorization, identity, members, pages, sessions
 
 urlpatterns = [
     path("auth/code/request", sessions.CodeRequestView.as_view()),
@@ -8,8 +8,8 @@ urlpatterns = [
     path("auth/link", pages.show_link_page),
     path("auth/providers", identity.ProviderListView.as_view()),
     path("auth/providers/token", identity.CodeRedemptionView.as_view()),
-    path("auth/providers/<slug:provider_id>/authorize", identity.start_authorization),
-    path("auth/providers/<slug:provider_id>/callback", identity.complete_authorization),
+    path("auth/providers/<slug:provider_id>/authorize", authorization.start_authorization),
+    path("auth/providers/<slug:provider_id>/callback", authorization.complete_authorization),
     path("auth/studio", sessions.StudioSwitchView.as_view()),
     path("auth/sign-out", sessions.SignOutView.as_view()),
     path("me", members.MeView.as_view()),

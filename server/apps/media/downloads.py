@@ -57,7 +57,7 @@ def copy_to_storage(media: Media) -> None:
 
 def record_outcome(media: Media) -> None:
     with lock_studio(media.studio_id) as events:
-        # The row may have been deleted, or completed by a worker that took over an expired lease.
+        # The row may have been deleted, or completed by another worker after this lease expired.
         is_current = Media.objects.filter(id=media.id).exclude(status=Media.Status.READY).exists()
         if is_current:
             save_media(events, media)

@@ -1,10 +1,10 @@
 from django.urls import path
 
-from apps.payments import views
+from apps.payments.views import classes, payments
 
 urlpatterns = [
-    path("payments", views.PaymentListView.as_view()),
-    path("payments/links", views.PaymentLinkView.as_view()),
-    path("classes", views.ClassListView.as_view()),
-    path("classes/<uuid:id>", views.ClassDetailView.as_view()),
+    path("payments", payments.PaymentListView.as_view()),
+    path("payments/links", payments.PaymentLinkView.as_view()),
+    path("classes", classes.ClassListView.as_view()),
+    path("classes/<uuid:id>", classes.ClassDetailView.as_view()),
 ]

@@ -1,4 +1,4 @@
-"""Walks every operation of openapi.yaml as each kind of caller."""
+"""Requests every operation of openapi.yaml as each kind of caller."""
 
 import pytest
 

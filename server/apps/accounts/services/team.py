@@ -13,7 +13,7 @@ from apps.realtime.publishing import publish_access_change
 
 
 def list_admin_ids(studio_id: UUID) -> set[UUID]:
-    """An invited admin does not count: nobody may ever sign in with that address."""
+    """An invited admin does not count, because the invitation may never be accepted."""
     admins = Member.for_studio(studio_id).filter(role=Member.Role.ADMIN, status=Member.Status.ACTIVE)
     return set(admins.values_list("id", flat=True))
 

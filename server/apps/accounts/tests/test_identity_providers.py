@@ -118,7 +118,7 @@ def test_verified_invited_email_signs_in(complete_sign_in, agent):
 
 
 def test_uninvited_email_is_refused(complete_sign_in):
-    assert complete_sign_in(email="stranger@example.com", email_verified=True)["error"] == "no_invitation"
+    assert complete_sign_in(email="uninvited@example.com", email_verified=True)["error"] == "no_invitation"
 
 
 @pytest.mark.parametrize("claims", [{}, {"email_verified": False}, {"email_verified": "false"}])

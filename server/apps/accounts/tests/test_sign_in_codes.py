@@ -44,7 +44,7 @@ def test_email_case_and_pasted_spaces_are_ignored(request_code):
     assert verify_code(f" {code[:3]} {code[3:]}\n", email="ANA@example.com").status_code == 200
 
 
-@pytest.mark.parametrize("email", ["stranger@example.com", "removed@example.com"])
+@pytest.mark.parametrize("email", ["uninvited@example.com", "removed@example.com"])
 def test_email_without_membership_gets_no_invitation(studio, mailoutbox, email):
     create_member(studio, email="removed@example.com", status=Member.Status.REMOVED)
 

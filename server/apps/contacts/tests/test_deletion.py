@@ -25,7 +25,7 @@ def test_deletion_leaves_a_tombstone_for_other_phones(agent_api, conversation):
     assert [tombstone["id"] for tombstone in changes["tombstones"]] == [str(conversation.id)]
 
 
-def test_a_deleted_contact_who_writes_again_is_a_new_contact(agent_api, studio, conversation):
+def test_deleted_contact_who_writes_again_is_a_new_contact(agent_api, studio, conversation):
     agent_api.delete(f"/contacts/{conversation.contact_id}")
 
     post_inbound_message(studio, phone=conversation.contact.phone)
@@ -34,7 +34,7 @@ def test_a_deleted_contact_who_writes_again_is_a_new_contact(agent_api, studio, 
     assert contact["id"] != str(conversation.contact_id)
 
 
-def test_a_contact_with_a_payment_can_be_archived_but_not_deleted(agent_api, conversation):
+def test_contact_with_a_payment_can_be_archived_but_not_deleted(agent_api, conversation):
     send_link(conversation)
     path = f"/contacts/{conversation.contact_id}"
 

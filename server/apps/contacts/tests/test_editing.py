@@ -17,7 +17,7 @@ def get_conversation(api, conversation_id):
     return api.get(f"/conversations/{conversation_id}").json()
 
 
-def test_a_walk_in_gets_a_new_lead_and_a_conversation_with_a_closed_window(agent_api):
+def test_walk_in_gets_a_new_lead_and_a_conversation_with_a_closed_window(agent_api):
     contact = agent_api.post("/contacts", {"name": " Noah   Petit ", "phone": "912 345 678"}).json()
 
     lead = contact["lead"]
@@ -27,7 +27,7 @@ def test_a_walk_in_gets_a_new_lead_and_a_conversation_with_a_closed_window(agent
     assert response.json()["code"] == "window_closed"
 
 
-def test_a_duplicate_phone_names_the_existing_contact(agent_api, studio, contact_path):
+def test_duplicate_phone_names_the_existing_contact(agent_api, studio, contact_path):
     create_conversation(studio, name="Bia Souza", phone="+5531988880101")
 
     for response in [
@@ -44,7 +44,7 @@ def test_simultaneous_requests_with_one_phone_create_one_contact(agent):
     assert send_concurrently(requests) == [201, 409, 409]
 
 
-def test_the_lookup_finds_the_owner_of_a_number_only_in_its_studio(agent_api, other_studio_api, studio):
+def test_lookup_finds_the_owner_of_a_number_only_in_its_studio(agent_api, other_studio_api, studio):
     create_conversation(studio, name="Bia Souza", phone="+351912345678")
     path = "/contacts/phone-lookup?phone=912-345-678"
 
@@ -62,7 +62,7 @@ def test_two_members_who_change_different_fields_keep_both_changes(agent_api, ad
     assert contact["customFields"] == {"Goal": "Posture", "Prefers": "Evenings"}
 
 
-def test_the_custom_field_limit_applies_to_the_merged_fields(agent_api, contact_path):
+def test_custom_field_limit_applies_to_the_merged_fields(agent_api, contact_path):
     agent_api.patch(contact_path, {"customFields": {f"Field {index}": "x" for index in range(50)}})
 
     refusal = agent_api.patch(contact_path, {"name": "Changed", "customFields": {"Extra": "x"}})
@@ -95,7 +95,7 @@ def test_invalid_input_is_refused_with_its_field(agent_api, contact_path, change
     assert {path.split(".")[0] for path in response.json()["fields"]} == set(changes)
 
 
-def test_a_new_name_reaches_the_inbox_row_and_keeps_the_window(agent_api, conversation, contact_path):
+def test_new_name_reaches_the_inbox_row_and_keeps_the_window(agent_api, conversation, contact_path):
     agent_api.patch(contact_path, {"name": "Maya Berg"})
 
     row = get_conversation(agent_api, conversation.id)
@@ -104,7 +104,7 @@ def test_a_new_name_reaches_the_inbox_row_and_keeps_the_window(agent_api, conver
     assert row["lastInboundAt"] is not None
 
 
-def test_a_new_phone_closes_the_window(agent_api, conversation, contact_path):
+def test_new_phone_closes_the_window(agent_api, conversation, contact_path):
     agent_api.patch(contact_path, {"phone": "965 555 555"})
 
     row = get_conversation(agent_api, conversation.id)
@@ -118,7 +118,7 @@ def test_another_spelling_of_the_same_phone_keeps_the_window(agent_api, conversa
 
 
 @pytest.mark.parametrize(("staff_name", "expected_name"), [("Maya Berg", "Maya Berg"), ("", "maya 🌸")])
-def test_a_profile_name_replaces_only_a_name_that_staff_did_not_set(
+def test_profile_name_replaces_only_a_name_that_staff_did_not_set(
     agent_api, studio, conversation, contact_path, staff_name, expected_name
 ):
     agent_api.patch(contact_path, {"name": staff_name})
@@ -128,7 +128,7 @@ def test_a_profile_name_replaces_only_a_name_that_staff_did_not_set(
     assert agent_api.get(contact_path).json()["name"] == expected_name
 
 
-def test_an_archived_contact_who_writes_is_restored(agent_api, studio, conversation, contact_path):
+def test_archived_contact_who_writes_is_restored(agent_api, studio, conversation, contact_path):
     agent_api.patch(contact_path, {"archived": True})
 
     post_inbound_message(studio, phone=conversation.contact.phone)
@@ -138,6 +138,6 @@ def test_an_archived_contact_who_writes_is_restored(agent_api, studio, conversat
 
 
 @pytest.mark.parametrize("method", ["get", "patch", "delete"])
-def test_a_contact_of_another_studio_is_not_found(other_studio_api, contact_path, method):
+def test_contact_of_another_studio_is_not_found(other_studio_api, contact_path, method):
     assert getattr(other_studio_api, method)(contact_path).status_code == 404
     assert Contact.objects.count() == 1

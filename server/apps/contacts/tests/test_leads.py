@@ -30,7 +30,7 @@ def test_any_move_is_allowed(agent_api, conversation):
         assert move_lead(agent_api, conversation, target_stage).json()["stage"] == target_stage
 
 
-def test_a_move_stamps_the_time_and_a_repeated_request_does_not(agent_api, conversation):
+def test_move_stamps_the_time_and_a_repeated_request_does_not(agent_api, conversation):
     created_at = list_leads(agent_api, "new")["results"][0]["stageChangedAt"]
     with time_machine.travel(timezone.now() + timedelta(hours=1)):
         moved_at = move_lead(agent_api, conversation, "converted").json()["stageChangedAt"]
@@ -50,7 +50,7 @@ def test_pages_list_the_most_recently_moved_first(agent_api, studio):
     assert [lead["contactName"] for lead in first_page["results"] + second_page["results"]] == list("ACB")
 
 
-def test_the_lead_of_an_archived_contact_is_hidden(agent_api, conversation):
+def test_lead_of_an_archived_contact_is_hidden(agent_api, conversation):
     agent_api.patch(f"/contacts/{conversation.contact_id}", {"archived": True})
 
     assert agent_api.get("/leads").json()["results"] == []
@@ -74,7 +74,7 @@ def test_counts_match_the_lists_after_every_kind_of_change(agent_api, studio):
         assert_counts_match_lists(agent_api)
 
 
-def test_an_unknown_stage_is_refused(agent_api, conversation):
+def test_unknown_stage_is_refused(agent_api, conversation):
     assert "stage" in move_lead(agent_api, conversation, "won").json()["fields"]
 
 

@@ -19,7 +19,7 @@ from apps.core.errors import ApiError
         ("+351912345678", "UTC", "+351912345678"),
     ],
 )
-def test_a_typed_number_becomes_e164(text, timezone_name, expected):
+def test_typed_number_becomes_e164(text, timezone_name, expected):
     assert parse_typed_phone(text, timezone_name=timezone_name) == expected
 
 
@@ -35,6 +35,6 @@ def test_a_typed_number_becomes_e164(text, timezone_name, expected):
         ("9" * 40, "Europe/Lisbon"),
     ],
 )
-def test_an_incomplete_or_mistyped_number_is_refused(text, timezone_name):
+def test_incomplete_or_mistyped_number_is_refused(text, timezone_name):
     with pytest.raises(ApiError, match="complete phone number"):
         parse_typed_phone(text, timezone_name=timezone_name)

@@ -41,7 +41,7 @@ def list_names(api, **query):
         ("back\\slash", "\\"),
     ],
 )
-def test_a_name_matches_in_any_case_and_without_accents(agent_api, name, search):
+def test_name_matches_in_any_case_and_without_accents(agent_api, name, search):
     add_contact(agent_api, name, "+447700900123")
     add_contact(agent_api, "Jonas Weber", "+351912345678")
 
@@ -52,14 +52,14 @@ def test_a_name_matches_in_any_case_and_without_accents(agent_api, name, search)
     "search",
     ["+44 7700 900123", "07700 900123", "0044-7700", "+44 (0)7700 900", "(900) 1.23", "٠٧٧٠٠٩٠٠١٢٣", "0123"],
 )
-def test_a_phone_matches_as_people_type_it(agent_api, search):
+def test_phone_matches_as_people_type_it(agent_api, search):
     add_contact(agent_api, "Maya", "+447700900123")
     add_contact(agent_api, "Jonas", "+351965555555")
 
     assert list_names(agent_api, search=search) == ["Maya"]
 
 
-def test_an_email_matches_in_any_case(agent_api):
+def test_email_matches_in_any_case(agent_api):
     add_contact(agent_api, "Maya", "+447700900123", email="M.Lindqvist@example.com")
     add_contact(agent_api, "Jonas", "+351912345678", email="jonas@example.com")
 
@@ -94,12 +94,12 @@ def test_search_finds_no_contact_of_another_studio(other_studio_api, conversatio
 
 
 @pytest.mark.parametrize("search", ["a\x00", "a" * 255])
-def test_an_unusable_search_is_refused(agent_api, search):
+def test_unusable_search_is_refused(agent_api, search):
     assert "search" in agent_api.get("/contacts", {"search": search}).json()["fields"]
 
 
 @pytest.mark.parametrize("path", ["/contacts?search=maya", "/leads?stage=new"])
-def test_the_query_count_of_a_page_is_constant(agent_api, studio, django_assert_max_num_queries, path):
+def test_query_count_of_a_page_is_constant(agent_api, studio, django_assert_max_num_queries, path):
     for _ in range(5):
         create_conversation(studio)
 

@@ -15,7 +15,7 @@ MESSAGE_EVENT_TYPES = {"message.created", "message.status", "assistant.message"}
 
 WRITES = {
     "inbound message": lambda setup: post_inbound_message(setup.studio, setup.phone),
-    "first message of a stranger": lambda setup: post_inbound_message(setup.studio),
+    "first message of an unknown number": lambda setup: post_inbound_message(setup.studio),
     "late message with a new profile name": lambda setup: post_inbound_message(
         setup.studio, setup.phone, profileName="May", sentAt=timezone.now() - timedelta(days=1)
     ),

@@ -73,7 +73,7 @@ def test_assigned_conversation_notifies_only_the_assignee(
 
 
 def test_another_studio_is_not_notified(other_studio_api, gateway, receive_message):
-    register_token(other_studio_api, "stranger")
+    register_token(other_studio_api, "other-studio")
 
     receive_message()
 

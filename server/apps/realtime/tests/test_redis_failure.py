@@ -15,7 +15,7 @@ APPLY_ASYNC = Task.apply_async
 
 @pytest.fixture
 def broken_redis(settings, monkeypatch, task_queue):
-    """A socket in place of Redis. It refuses connections until `listen`, and then never answers."""
+    """A socket that replaces Redis. It refuses connections until `listen`, and then never answers."""
     with socket.socket() as server:
         server.bind(("127.0.0.1", 0))
         url = f"redis://127.0.0.1:{server.getsockname()[1]}"

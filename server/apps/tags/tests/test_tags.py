@@ -89,7 +89,8 @@ def test_resynchronization_after_a_deletion_returns_the_remaining_tags(
     assert [conversation["tagIds"] for conversation in changed] == [[kept_id]] * 2
 
 
-def test_deletion_updates_many_conversations_with_one_statement(agent_api, studio):
+def test_deletion_updates_many_conversations_with_one_statement(agent_api, studio, monkeypatch):
+    monkeypatch.setattr(versioning, "MAX_EVENT_COUNT", 2)
     tag_id = create_tag_id(agent_api)
     create_tagged_conversations(agent_api, studio, [tag_id], count=versioning.MAX_EVENT_COUNT + 1)
 
