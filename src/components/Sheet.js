@@ -8,8 +8,6 @@ import { ANIMATION_DURATION_MS } from './SheetFrame';
 import { useSheetRegistration } from './SheetHost';
 import { SheetPanel } from './SheetPanel';
 
-export { SHEET_PADDING } from '../theme';
-
 const UNMOUNT_DELAY_MS = ANIMATION_DURATION_MS + 60;
 
 /** How many times `isOpen` has turned true. */
