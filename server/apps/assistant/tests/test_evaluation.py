@@ -10,7 +10,7 @@ from apps.assistant.composing.types import NoReply, PaymentLinkReply
 from apps.assistant.tests.factories import compose_for_text, create_class, create_learning
 
 DATA_DIRECTORY = Path(__file__).with_name("evaluation")
-MESSAGE_FILE_NAMES = sorted({path.name for path in DATA_DIRECTORY.glob("*.tsv")} - {"learnings.tsv"})
+MESSAGE_FILE_NAMES = ["held_out.tsv", "tuning.tsv"]
 CLASS_PRICES = {
     "Trial class": 2500,
     "Mat Pilates": 1600,
