@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { InlineError } from '../../../components/InlineError';
 import { Input } from '../../../components/Input';
-import { createThemedStyles } from '../../../theme';
+import { createThemedStyles, fontFamilies } from '../../../theme';
 import { validateFieldName, validateFieldValue } from '../contactValues';
 
 const MAX_NAME_LENGTH = 50;
@@ -58,7 +58,7 @@ export function CustomFieldRow({ control, index, setFocus, onRemove }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4 },
-  name: { flex: 2, minHeight: 52, color: colors.textSecondary },
+  name: { flex: 2, minHeight: 52, fontFamily: fontFamilies.medium },
   value: { flex: 3, minHeight: 52 },
   divider: { width: 1, height: 24, marginHorizontal: 8, backgroundColor: colors.border },
   error: { paddingHorizontal: 16, paddingBottom: 12 },

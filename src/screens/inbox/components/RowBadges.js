@@ -33,7 +33,9 @@ export function RowBadges({ attentionReason, description }) {
     windowWarning && <Badge key="window" label={windowWarning} icon={Clock} style={styles.badge} />,
   ].filter(Boolean);
 
-  const visibleTags = tags.slice(0, badgeLimit - (statusBadge ? 1 : 0));
+  // A status must not be truncated, so it shares the line with a tag only when nothing else is on it.
+  const tagLimitBesideStatus = assignee || tags.length > 1 ? 0 : badgeLimit - 1;
+  const visibleTags = tags.slice(0, statusBadge ? tagLimitBesideStatus : badgeLimit);
   const hiddenTagCount = tags.length - visibleTags.length;
   return (
     <View style={styles.line}>
