@@ -7,6 +7,10 @@ import { TemplateForm } from './components/TemplateForm';
 
 const STATUS_ORDER = ['pending', 'rejected', 'approved'];
 
+function sortByStatus(templates) {
+  return STATUS_ORDER.flatMap((status) => templates.filter((template) => template.status === status));
+}
+
 export function TemplatesScreen() {
   const query = useListTemplatesQuery();
   return (
@@ -16,12 +20,11 @@ export function TemplatesScreen() {
       description="After 24 hours without a message from a customer, you can only send them an approved template."
       icon={LayoutTemplate}
       query={query}
+      items={query.data && sortByStatus(query.data)}
       form={TemplateForm}
     >
       {(templates, editItem) =>
-        STATUS_ORDER.flatMap((status) => templates.filter((template) => template.status === status)).map(
-          (template) => <TemplateCard key={template.id} template={template} onEdit={editItem} />,
-        )
+        templates.map((template) => <TemplateCard key={template.id} template={template} onEdit={editItem} />)
       }
     </ManagedListScreen>
   );

@@ -60,7 +60,7 @@ export function NotesSheet({ isOpen, conversation, onClose }) {
       <NoteForm conversationId={conversation.id} onSaved={onClose} />
       <View style={styles.list}>
         <QueryContent query={query} items={notes} subject="notes" emptyState={EMPTY_STATE}>
-          {() => notes.map((note) => <ListedNote key={note.id} note={note} />)}
+          {(listedNotes) => listedNotes.map((note) => <ListedNote key={note.id} note={note} />)}
         </QueryContent>
       </View>
     </Sheet>
