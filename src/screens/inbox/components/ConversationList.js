@@ -10,6 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, MIN_TARGET_SIZE, radius } from '../../../theme';
 import { useFrozenOrder } from '../hooks/useFrozenOrder';
 import { ConversationRow } from './ConversationRow';
+import { ListCell } from './ListCell';
 
 const getRowKey = (conversation) => conversation.id;
 
@@ -80,6 +81,7 @@ export function ConversationList({
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={scrollAnchoring}
         onScroll={handleScroll}
         onScrollBeginDrag={() => openSwipeableRef.current?.close()}
