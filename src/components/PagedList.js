@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../hooks/useIsOnline';
 import { ErrorState } from './ErrorState';
+import { ListCell } from './ListCell';
 import { PagingFooter } from './PagingFooter';
 
 const getRowKey = (row) => row.id;
@@ -28,6 +29,7 @@ function LoadedList({ query, rows, ...props }) {
       ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReached={() => setRowCountAtEnd(rows.length)}
       onEndReachedThreshold={1}

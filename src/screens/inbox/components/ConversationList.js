@@ -5,12 +5,12 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
+import { ListCell } from '../../../components/ListCell';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, MIN_TARGET_SIZE, radius } from '../../../theme';
 import { useFrozenOrder } from '../hooks/useFrozenOrder';
 import { ConversationRow } from './ConversationRow';
-import { ListCell } from './ListCell';
 
 const getRowKey = (conversation) => conversation.id;
 
