@@ -1,8 +1,16 @@
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { SkeletonRows } from './Skeleton';
+
+const FIRST_RENDER_ITEM_COUNT = 20;
+
+/** Renders the first `items` at once, and the others in a render that a touch can interrupt. */
+function LoadedItems({ items, children }) {
+  const isComplete = useDeferredValue(true, items.length <= FIRST_RENDER_ITEM_COUNT);
+  return children(isComplete ? items : items.slice(0, FIRST_RENDER_ITEM_COUNT));
+}
 
 /**
  * The loading, failed and empty states of a list query. `items` is undefined until it has loaded;
@@ -17,7 +25,8 @@ export function QueryContent({
   skeletonFrame: SkeletonFrame = Fragment,
   children,
 }) {
-  if (items) return items.length > 0 ? children(items) : <EmptyState {...emptyState} />;
+  if (items?.length > 0) return <LoadedItems items={items}>{children}</LoadedItems>;
+  if (items) return <EmptyState {...emptyState} />;
   if (query.isError && !query.isFetching) {
     return <ErrorState title={`Couldn't load ${subject}`} error={query.error} onRetry={query.refetch} />;
   }
