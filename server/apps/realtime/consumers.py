@@ -4,17 +4,17 @@ import logging
 import time
 from contextlib import suppress
 from typing import Any
-from urllib.parse import parse_qsl
+from urllib.parse import parse_qs
 from uuid import UUID
 
-from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 
 from apps.accounts.models import Member
 from apps.accounts.tokens import decode_token, find_member
 from apps.realtime.events import get_committed_sequence
-from apps.realtime.publishing import build_frames_event, get_group_name, send_to_studio
+from apps.realtime.publishing import build_frames_event, send_to_studio
+from apps.realtime.subscriptions import EventQueue, subscribe_to_studio
 
 logger = logging.getLogger(__name__)
 
@@ -28,8 +28,11 @@ SERVER_ERROR_CLOSE_CODE = 1011
 class StudioConsumer(AsyncWebsocketConsumer):
     """Forward one studio's events to one device."""
 
+    # No layer has this alias, so Channels opens no channel per socket: events come from subscribe_to_studio.
+    channel_layer_alias = "none"
+
     member: Member | None = None
-    heartbeat_task: asyncio.Task[None] | None = None
+    stream_task: asyncio.Task[None] | None = None
     next_typing_time = 0.0
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
@@ -37,52 +40,46 @@ class StudioConsumer(AsyncWebsocketConsumer):
         try:
             await super().__call__(scope, receive, send)
         finally:
-            if self.heartbeat_task:
-                self.heartbeat_task.cancel()
-            await self.leave_group()
-
-    async def dispatch(self, message: dict[str, Any]) -> None:
-        """Skip Channels' connection cleanup, which queues each event behind every socket's queries."""
-        await getattr(self, get_handler_name(message))(message)
+            if self.stream_task:
+                self.stream_task.cancel()
 
     async def connect(self) -> None:
         # A client can read a close code only on an accepted socket.
         await self.accept()
-        query = dict(parse_qsl(self.scope["query_string"].decode(errors="replace")))
-        self.token = query.get("token", "missing")
+        query = parse_qs(self.scope["query_string"].decode(errors="replace"))
+        self.token = query.get("token", ["missing"])[0]
         self.member = await database_sync_to_async(authenticate_token)(self.token)
         if self.member is None:
-            await self.close_unauthorized()
-            return
-        await self.channel_layer.group_add(get_group_name(self.member.studio_id), self.channel_name)
-        self.heartbeat_task = asyncio.create_task(self.send_heartbeats())
-
-    async def leave_group(self) -> None:
-        member, self.member = self.member, None
-        if member:
-            await self.channel_layer.group_discard(get_group_name(member.studio_id), self.channel_name)
-
-    async def close_unauthorized(self) -> None:
-        await self.leave_group()
-        await self.close(UNAUTHORIZED_CLOSE_CODE)
-
-    async def send_heartbeat(self) -> None:
-        """Report the committed sequence. The token is verified each time, as Redis may lose a revocation."""
-        sequence = await read_sequence(self.token)
-        if sequence is None:
-            await self.close_unauthorized()
+            await self.close(UNAUTHORIZED_CLOSE_CODE)
         else:
-            await self.send(json.dumps({"type": "heartbeat", "sequence": sequence}))
+            self.stream_task = asyncio.create_task(self.stream_events(self.member))
 
-    async def send_heartbeats(self) -> None:
+    async def stream_events(self, member: Member) -> None:
+        close_code = UNAUTHORIZED_CLOSE_CODE
         try:
-            while self.member:
-                await self.send_heartbeat()
-                await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+            async with subscribe_to_studio(member.studio_id) as queue:
+                # The token is verified at each heartbeat, as Redis may lose a revocation.
+                while (sequence := await read_sequence(self.token)) is not None:
+                    await self.send(json.dumps({"type": "heartbeat", "sequence": sequence}))
+                    with suppress(TimeoutError):
+                        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+                            await self.forward_frames(queue, member)
         except Exception as error:
-            logger.warning("A heartbeat failed: %r", error)
-            with suppress(OSError, RuntimeError):
-                await self.close(SERVER_ERROR_CLOSE_CODE)
+            logger.warning("The event stream of member_id=%s failed: %r", member.id, error)
+            close_code = SERVER_ERROR_CLOSE_CODE
+        self.member = None
+        with suppress(OSError, RuntimeError):
+            await self.close(close_code)
+
+    async def forward_frames(self, queue: EventQueue, member: Member) -> None:
+        """Return when the access of `member` has changed."""
+        while True:
+            event = await queue.get()
+            if event["type"] == "forward_frames":
+                for frame in event["frames"]:
+                    await self.send(frame)
+            elif event["member_id"] == str(member.id):
+                return
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         """Relay a `typing` frame, the only frame that a client sends. Anything else is ignored."""
@@ -93,15 +90,6 @@ class StudioConsumer(AsyncWebsocketConsumer):
             await send_to_studio(
                 self.member.studio_id, build_frames_event([{"type": "typing", "data": data}])
             )
-
-    async def forward_frames(self, event: dict[str, Any]) -> None:
-        if self.member:
-            for frame in event["frames"]:
-                await self.send(frame)
-
-    async def verify_access(self, event: dict[str, Any]) -> None:
-        if self.member and event["member_id"] == str(self.member.id):
-            await self.send_heartbeat()
 
 
 def authenticate_token(token: str) -> Member | None:
