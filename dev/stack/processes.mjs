@@ -21,22 +21,24 @@ export function runCommand(config, command, commandArguments, workingDirectory =
 export function prepareDatabase(config, { shouldReset }) {
   mkdirSync(config.stateDirectory, { recursive: true });
   runCommand(config, 'python', ['-m', 'dev.stack.prepare_database', ...(shouldReset ? ['--reset'] : [])]);
-  runCommand(config, 'django-admin', ['migrate', '--verbosity', '0']);
+  runCommand(config, 'python', ['-m', 'django', 'migrate', '--verbosity', '0']);
 }
 
+// Python tools run as modules: `poetry -C server install` gives their scripts an interpreter path relative to server/.
 export function listServerCommands(config, uvicornOptions = '') {
   const address = `--host ${config.bindAddress} --port ${config.ports.api}`;
   const schedulePath = `dev/.state/${config.profileName}/beat-schedule`;
   return [
     {
       name: 'server',
-      command: `uvicorn config.asgi:application ${address} --lifespan off --ws-per-message-deflate false --ws-max-size 4096 --log-level warning ${uvicornOptions}`,
+      command: `python -m uvicorn config.asgi:application ${address} --lifespan off --ws-per-message-deflate false --ws-max-size 4096 --log-level warning ${uvicornOptions}`,
     },
     {
       name: 'worker',
-      command: 'celery -q -A config worker --pool threads --concurrency 8 --without-mingle --without-gossip',
+      command:
+        'python -m celery -q -A config worker --pool threads --concurrency 8 --without-mingle --without-gossip',
     },
-    { name: 'beat', command: `celery -q -A config beat --schedule ${schedulePath}` },
+    { name: 'beat', command: `python -m celery -q -A config beat --schedule ${schedulePath}` },
   ];
 }
 
