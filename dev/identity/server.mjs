@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import Provider from 'oidc-provider';
 
+import { MapAdapter } from './MapAdapter.mjs';
 import { CLIENT_ID, CLIENT_SECRET, getIssuer, PROVIDERS } from './providers.mjs';
 
 const LIFETIME_SECONDS = 600;
@@ -12,6 +13,7 @@ const ARTIFACT_NAMES = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Sessi
 function createProvider(urls, providerId, signingKey) {
   const redirectUri = `${urls.api}/auth/providers/${providerId}/callback`;
   return new Provider(getIssuer(urls, providerId), {
+    adapter: MapAdapter,
     clients: [{ client_id: CLIENT_ID, client_secret: CLIENT_SECRET, redirect_uris: [redirectUri] }],
     claims: { email: ['email', 'email_verified'], profile: ['name'] },
     cookies: { keys: ['development-cookie-key'], names: { session: `${providerId}_session` } },
