@@ -11,8 +11,8 @@ import { useCodeEntry } from './hooks/useCodeEntry';
 import { CODE_LENGTH } from './signInCode';
 
 export function CodeScreen({ route }) {
-  const { email } = route.params;
-  const entry = useCodeEntry(email);
+  const { email, isCodeNew } = route.params;
+  const entry = useCodeEntry({ email, isCodeNew });
   const { code, errorMessage, resendDelaySeconds } = entry;
 
   return (

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, getCurrentRoute, pressControl, renderApp } from '../../testing/renderApp';
 import { ADMIN, AGENT, buildPage, buildToken, STUDIO } from '../../testing/samples';
@@ -33,6 +33,28 @@ function renderStudioPicker(routes) {
     routes: { 'POST /auth/code/verify': SESSION_OF_TWO_STUDIOS, ...routes },
   });
 }
+
+async function openCodeScreen(buttonName) {
+  await renderApp({ isSignedIn: false, routes: { 'POST /auth/code/request': {} } });
+  fireEvent.changeText(screen.getByLabelText('Work e-mail'), ADMIN.email);
+  await pressControl('button', buttonName);
+}
+
+test('a new code is offered 30 seconds after the last one', async () => {
+  await openCodeScreen('Send me a code');
+  expect(screen.getByText(/a new code in 30 s/)).toBeOnTheScreen();
+
+  await advanceTime(30_000);
+  await pressControl('button', 'Send a new code');
+
+  expect(screen.getByText(/a new code in 30 s/)).toBeOnTheScreen();
+});
+
+test('a member who already has a code can ask for a new one at once', async () => {
+  await openCodeScreen('I already have a code');
+
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+});
 
 test('no studio loads before a member of two has chosen one', async () => {
   const { server } = await renderStudioPicker();

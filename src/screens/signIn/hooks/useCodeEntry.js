@@ -11,12 +11,13 @@ import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 
-export function useCodeEntry(email) {
+/** `isCodeNew` is whether the app has just requested the code, which delays the next request. */
+export function useCodeEntry({ email, isCodeNew }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
-  const [resendDelaySeconds, restartCountdown] = useCountdown(RESEND_DELAY_SECONDS);
+  const [resendDelaySeconds, startCountdown] = useCountdown(isCodeNew ? RESEND_DELAY_SECONDS : 0);
   const [verifyCode, { isLoading: isVerifying }] = useVerifyCodeMutation();
   const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
 
@@ -41,7 +42,7 @@ export function useCodeEntry(email) {
     setErrorMessage(error ? getErrorMessage(error, SIGN_IN_ERROR_MESSAGES) : null);
     if (error) return;
     setCode('');
-    restartCountdown();
+    startCountdown(RESEND_DELAY_SECONDS);
     showToast({ message: 'We sent you a new code' });
   }
 

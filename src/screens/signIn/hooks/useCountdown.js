@@ -1,13 +1,19 @@
 import { useEffect, useState } from 'react';
 
-/** Returns `[remainingSeconds, restartCountdown]`. It reads the clock, since timers stop in the background. */
-export function useCountdown(durationSeconds) {
-  const [startedAt, setStartedAt] = useState(Date.now);
-  const [now, setNow] = useState(startedAt);
+function createCountdown(durationSeconds) {
+  return { endsAt: Date.now() + durationSeconds * 1000, remainingSeconds: durationSeconds };
+}
+
+/** Returns `[remainingSeconds, startCountdown(seconds)]`. It reads the clock, since timers stop in the background. */
+export function useCountdown(initialSeconds) {
+  const [{ endsAt, remainingSeconds }, setCountdown] = useState(() => createCountdown(initialSeconds));
+  const isRunning = remainingSeconds > 0;
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000);
+    if (!isRunning) return undefined;
+    const timer = setInterval(() => {
+      setCountdown({ endsAt, remainingSeconds: Math.max(Math.round((endsAt - Date.now()) / 1000), 0) });
+    }, 1000);
     return () => clearInterval(timer);
-  }, []);
-  const elapsedSeconds = Math.max(Math.floor((now - startedAt) / 1000), 0);
-  return [Math.max(durationSeconds - elapsedSeconds, 0), () => setStartedAt(Date.now())];
+  }, [endsAt, isRunning]);
+  return [remainingSeconds, (seconds) => setCountdown(createCountdown(seconds))];
 }

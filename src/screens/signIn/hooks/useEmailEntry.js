@@ -13,16 +13,21 @@ export function useEmailEntry(invitedEmail = '') {
   const { control, handleSubmit, setError } = useForm({ values: { email: invitedEmail } });
   const [requestCode, { isLoading: isSending }] = useRequestCodeMutation();
 
-  function openCodeScreen({ email }) {
-    navigation.navigate('Code', { email: normalizeEmail(email) });
+  function openCodeScreen(email, isCodeNew) {
+    navigation.navigate('Code', { email: normalizeEmail(email), isCodeNew });
   }
 
   async function sendCode({ email }) {
     if (isSending) return;
     const { error } = await requestCode(normalizeEmail(email));
     if (error) setError('email', { message: getErrorMessage(error, SIGN_IN_ERROR_MESSAGES) });
-    else openCodeScreen({ email });
+    else openCodeScreen(email, true);
   }
 
-  return { control, isSending, submitEmail: handleSubmit(sendCode), enterCode: handleSubmit(openCodeScreen) };
+  return {
+    control,
+    isSending,
+    submitEmail: handleSubmit(sendCode),
+    enterCode: handleSubmit(({ email }) => openCodeScreen(email, false)),
+  };
 }
