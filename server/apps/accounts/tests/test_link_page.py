@@ -50,4 +50,5 @@ def test_incomplete_link_says_what_to_do(client, query):
     response = client.get("/auth/link", query)
 
     assert response.status_code == 400
-    assert "sign in again" in response.text
+    assert "Type the six-digit code from the e-mail" in response.text
+    assert "parameter" not in response.text

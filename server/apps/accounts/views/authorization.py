@@ -16,9 +16,7 @@ from social_django.utils import load_backend, load_strategy
 
 from apps.accounts.identity_providers import ConfiguredProvider
 from apps.accounts.models import User
-from apps.accounts.serializers import (
-    AuthorizationRequestSerializer,
-)
+from apps.accounts.serializers import AuthorizationRequestSerializer
 from apps.accounts.services.authorization_codes import create_authorization_code
 from apps.accounts.throttles import SignInThrottle
 from apps.accounts.views.pages import render_failure_page
@@ -59,7 +57,8 @@ def start_authorization(request: HttpRequest, provider_id: str) -> HttpResponse:
     provider = load_provider(request, provider_id)
     serializer = AuthorizationRequestSerializer(data=request.GET)
     if not serializer.is_valid():
-        return render_failure_page(request, detail=f"Invalid parameters: {', '.join(serializer.errors)}.")
+        logger.warning("Authorization request has invalid parameters: %s.", ", ".join(serializer.errors))
+        return render_failure_page(request, "provider_failure")
     app_request = dict(serializer.validated_data)
     if not SignInThrottle().allow_request(Request(request), None):
         return redirect_to_app(app_request, error="throttled")
@@ -79,7 +78,8 @@ def complete_authorization(request: HttpRequest, provider_id: str) -> HttpRespon
     provider = load_provider(request, provider_id)
     app_request = request.session.pop(f"app_request:{request.GET.get('state')}", None)
     if app_request is None:
-        return render_failure_page(request, detail="state matches no sign-in that this browser started.")
+        logger.warning("Callback state matches no authorization request in the browser's session.")
+        return render_failure_page(request, "provider_failure")
     try:
         user = cast(User, provider.complete())
     except AuthCanceled:

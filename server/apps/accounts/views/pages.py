@@ -26,8 +26,8 @@ def render_page(request: HttpRequest, name: str, context: dict[str, Any], status
     return response
 
 
-def render_failure_page(request: HttpRequest, *, detail: str) -> HttpResponse:
-    return render_page(request, "failure", {"detail": detail}, status=400)
+def render_failure_page(request: HttpRequest, name: str) -> HttpResponse:
+    return render_page(request, name, {"app_url": settings.APP_SIGN_IN_URL}, status=400)
 
 
 @require_safe
@@ -37,7 +37,7 @@ def show_link_page(request: HttpRequest) -> HttpResponse:
     serializer_class = VerifyCodeSerializer if "code" in request.GET else SendCodeSerializer
     serializer = serializer_class(data=request.GET)
     if not serializer.is_valid():
-        return render_failure_page(request, detail=f"Invalid parameters: {', '.join(serializer.errors)}.")
+        return render_failure_page(request, "incomplete_link")
     context = {
         **serializer.validated_data,
         "app_url": f"{settings.APP_SIGN_IN_URL}?{urlencode(serializer.validated_data)}",

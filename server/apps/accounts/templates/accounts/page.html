@@ -20,6 +20,7 @@
     strong { color: var(--text); }
     a { color: var(--primary); font-weight: 600; }
     .button { display: block; margin: 20px 0; padding: 14px; border-radius: 16px; background: var(--primary); color: var(--on-primary); text-align: center; text-decoration: none; }
+    .button:last-child { margin-bottom: 0; }
     .code { padding: 12px; border-radius: 16px; background: var(--background); color: var(--text); font-size: 32px; font-weight: 700; letter-spacing: 8px; text-align: center; user-select: all; }
     .footnote { margin-top: 20px; font-size: 14px; }
   </style>
