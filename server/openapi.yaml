@@ -194,7 +194,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ClassOfferRequest'
+              $ref: '#/components/schemas/CreateClassOfferRequest'
         required: true
       security:
       - bearerToken: []
@@ -2264,10 +2264,8 @@ components:
         id:
           type: string
           format: uuid
-          readOnly: true
         title:
           type: string
-          maxLength: 100
         priceMinor:
           type: integer
       required:
@@ -2287,18 +2285,6 @@ components:
       required:
       - nextCursor
       - results
-    ClassOfferRequest:
-      type: object
-      properties:
-        title:
-          type: string
-          minLength: 1
-          maxLength: 100
-        priceMinor:
-          type: integer
-      required:
-      - priceMinor
-      - title
     Contact:
       type: object
       properties:
@@ -2519,6 +2505,22 @@ components:
       required:
       - nextCursor
       - results
+    CreateClassOfferRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated id returns the same class.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        priceMinor:
+          type: integer
+      required:
+      - priceMinor
+      - title
     CreateContactRequest:
       type: object
       properties:
@@ -2592,6 +2594,10 @@ components:
     CreateQuickReplyRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated id returns the same quick reply.
         shortcut:
           type: string
           minLength: 1
@@ -2606,6 +2612,10 @@ components:
     CreateTagRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated id returns the same tag.
         name:
           type: string
           minLength: 1
@@ -2627,6 +2637,10 @@ components:
     CreateTemplateRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated id returns the same template.
         name:
           type: string
           minLength: 1
@@ -2783,7 +2797,6 @@ components:
           x-spec-enum-id: c6276b47b99047c9
         emailSent:
           type: boolean
-          readOnly: true
       required:
       - email
       - emailSent
@@ -2802,6 +2815,11 @@ components:
           - agent
           type: string
           x-spec-enum-id: 5e8200374ab0ca25
+        id:
+          type: string
+          format: uuid
+          description: Identifies the invitation, not the member. Repeating it returns
+            the same member.
         email:
           type: string
           format: email

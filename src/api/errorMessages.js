@@ -9,6 +9,10 @@ const COMMON_MESSAGES = {
   body_too_long: 'That message is too long.',
   window_closed: 'The 24-hour reply window has closed.',
   too_many_classes: 'A studio can have 200 classes. Delete one first.',
+  too_many_members: 'A studio can have 500 people. Remove someone or revoke an invitation first.',
+  too_many_quick_replies: 'A studio can have 1,000 quick replies. Delete one first.',
+  too_many_tags: 'A studio can have 500 tags. Delete one first.',
+  too_many_templates: 'A studio can have 500 templates. Delete one first.',
 };
 
 /**

@@ -1,4 +1,5 @@
-import { api, buildListTags, CURSOR_PAGING, extractResults } from './api';
+import { api, buildListTags, CURSOR_PAGING } from './api';
+import { defineDeleteMutation, defineListQuery, defineSaveMutation } from './listEndpoints';
 
 const HISTORY_PAGE_SIZE = 10;
 
@@ -16,20 +17,9 @@ const paymentsApi = api.injectEndpoints({
       query: (data) => ({ method: 'POST', url: '/payments/links', data }),
       invalidatesTags: buildListTags('payments'),
     }),
-    listClasses: build.query({
-      query: () => ({ url: '/classes' }),
-      transformResponse: extractResults,
-      providesTags: buildListTags('classes'),
-    }),
-    saveClass: build.mutation({
-      query: ({ id, ...data }) =>
-        id ? { method: 'PATCH', url: `/classes/${id}`, data } : { method: 'POST', url: '/classes', data },
-      invalidatesTags: buildListTags('classes'),
-    }),
-    deleteClass: build.mutation({
-      query: (id) => ({ method: 'DELETE', url: `/classes/${id}` }),
-      invalidatesTags: buildListTags('classes'),
-    }),
+    listClasses: build.query(defineListQuery('classes', '/classes')),
+    saveClass: build.mutation(defineSaveMutation('classes', '/classes')),
+    deleteClass: build.mutation(defineDeleteMutation('classes', '/classes')),
   }),
 });
 

@@ -1,28 +1,5 @@
-import { api, buildListTags, extractResults } from './api';
-
-function defineListQuery(resource, path) {
-  return {
-    query: () => ({ url: path }),
-    transformResponse: extractResults,
-    providesTags: buildListTags(resource),
-  };
-}
-
-/** Creates an item, or changes the one with the given `id`. */
-function defineSaveMutation(resource, path) {
-  return {
-    query: ({ id, ...data }) =>
-      id ? { method: 'PATCH', url: `${path}/${id}`, data } : { method: 'POST', url: path, data },
-    invalidatesTags: buildListTags(resource),
-  };
-}
-
-function defineDeleteMutation(resource, path) {
-  return {
-    query: (id) => ({ method: 'DELETE', url: `${path}/${id}` }),
-    invalidatesTags: buildListTags(resource),
-  };
-}
+import { api } from './api';
+import { defineDeleteMutation, defineListQuery, defineSaveMutation } from './listEndpoints';
 
 export const {
   useListTemplatesQuery,

@@ -10,7 +10,7 @@ const teamApi = api.injectEndpoints({
       invalidatesTags,
     }),
     inviteMember: build.mutation({
-      query: ({ email, role }) => ({ method: 'POST', url: '/members', data: { email, role } }),
+      query: (data) => ({ method: 'POST', url: '/members', data }),
       invalidatesTags,
     }),
     resendInvitation: build.mutation({

@@ -39,6 +39,9 @@ class Member(StudioModel):
     status = models.CharField(choices=Status, default=Status.INVITED)
     # Incremented on removal, so that earlier tokens stay revoked after a new invitation.
     access_version = models.PositiveIntegerField(default=0, db_default=0)
+    # The client id of the latest invitation. It is not `id`, because a new invitation reuses a removed row.
+    invitation_id = models.UUIDField(null=True)
+    is_invitation_mailed = models.BooleanField(default=False, db_default=False)
 
     is_authenticated = True
 

@@ -70,14 +70,16 @@ class ChangeRoleSerializer(serializers.Serializer):
 
 
 class InviteMemberSerializer(ChangeRoleSerializer):
+    id = serializers.UUIDField(
+        required=False,
+        source="invitation_id",
+        help_text="Identifies the invitation, not the member. Repeating it returns the same member.",
+    )
     email = NormalizedEmailField()
 
 
 class InvitationSerializer(MemberSerializer):
-    emailSent = serializers.SerializerMethodField(method_name="get_email_sent")
-
-    def get_email_sent(self, member: Member) -> bool:
-        return self.context["is_email_sent"]
+    emailSent = serializers.BooleanField(source="is_invitation_mailed")
 
 
 class SendCodeSerializer(serializers.Serializer):

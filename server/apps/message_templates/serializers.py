@@ -28,6 +28,9 @@ class ShortcutField(serializers.CharField):
 
 
 class CreateTemplateSerializer(serializers.Serializer):
+    id = serializers.UUIDField(
+        required=False, source="template_id", help_text="A repeated id returns the same template."
+    )
     name = SingleLineField(max_length=64)
     language = serializers.RegexField(r"^[a-z]{2,3}(_[A-Z]{2})?$", help_text="Such as `en` or `pt_BR`.")
     bodyText = TemplateTextField(max_length=MAX_TEMPLATE_LENGTH, source="body_text")
@@ -45,6 +48,9 @@ class TemplateSerializer(serializers.Serializer):
 
 
 class CreateQuickReplySerializer(serializers.Serializer):
+    id = serializers.UUIDField(
+        required=False, source="quick_reply_id", help_text="A repeated id returns the same quick reply."
+    )
     shortcut = ShortcutField(max_length=30)
     body = serializers.CharField(max_length=MAX_TEXT_LENGTH)
 

@@ -8,7 +8,15 @@ from apps.payments.models import MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, Payme
 
 
 class ClassOfferSerializer(serializers.Serializer):
-    id = serializers.UUIDField(read_only=True)
+    id = serializers.UUIDField()
+    title = serializers.CharField()
+    priceMinor = serializers.IntegerField(source="price_minor")
+
+
+class CreateClassOfferSerializer(serializers.Serializer):
+    id = serializers.UUIDField(
+        required=False, source="class_id", help_text="A repeated id returns the same class."
+    )
     title = SingleLineField(max_length=MAX_TITLE_LENGTH)
     priceMinor = serializers.IntegerField(source="price_minor")
 

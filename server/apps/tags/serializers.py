@@ -12,6 +12,9 @@ class TagSerializer(serializers.Serializer):
 
 
 class CreateTagSerializer(serializers.Serializer):
+    id = serializers.UUIDField(
+        required=False, source="tag_id", help_text="A repeated id returns the same tag."
+    )
     name = SingleLineField(max_length=30)
     color = serializers.ChoiceField(Tag.Color.choices, default=Tag.Color.CYAN)
 

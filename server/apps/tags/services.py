@@ -1,19 +1,26 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db.models import F, Func, UUIDField, Value
 
+from apps.accounts.limits import verify_row_limit
 from apps.accounts.models import Member
 from apps.accounts.ownership import require_creator_or_admin
 from apps.conversations.models import Conversation
 from apps.conversations.services.versioning import change_conversations
+from apps.core.idempotency import find_repeated_row
 from apps.core.uniqueness import save_unique
 from apps.realtime.events import StudioEvents, lock_studio
 from apps.tags.models import Tag
 
+MAX_TAG_COUNT = 500
 
-def create_tag(*, member: Member, name: str, color: str) -> Tag:
+
+def create_tag(*, member: Member, name: str, color: str, tag_id: UUID | None = None) -> Tag:
     with lock_studio(member.studio_id) as events:
-        tag = Tag(studio_id=member.studio_id, name=name, color=color, created_by=member)
+        if repeated_tag := find_repeated_row(Tag, tag_id, created_by_id=member.id):
+            return repeated_tag
+        verify_row_limit(Tag.for_studio(member.studio_id), max_count=MAX_TAG_COUNT, resource_name="tags")
+        tag = Tag(id=tag_id or uuid4(), studio_id=member.studio_id, name=name, color=color, created_by=member)
         save_unique(tag, field_name="name")
         events.add_resource_change("tags", tag.id)
     return tag

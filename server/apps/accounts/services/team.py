@@ -1,6 +1,10 @@
+from contextlib import suppress
 from uuid import UUID
 
-from apps.accounts.emails import send_invitation
+from django.db.models import QuerySet
+
+from apps.accounts.emails import EmailError, send_invitation
+from apps.accounts.limits import verify_row_limit
 from apps.accounts.models import AuthSession, Member
 from apps.accounts.services.sessions import delete_sessions, list_memberships
 from apps.accounts.services.studios import create_invitation
@@ -10,6 +14,8 @@ from apps.core.errors import ConflictError, ForbiddenError
 from apps.core.models import get_or_raise
 from apps.realtime.events import lock_studio
 from apps.realtime.publishing import publish_access_change
+
+MAX_MEMBER_COUNT = 500
 
 
 def list_admin_ids(studio_id: UUID) -> set[UUID]:
@@ -29,8 +35,12 @@ def verify_not_last_admin(member: Member) -> None:
         raise ConflictError(f"Member with id={member.id} is the only active admin.", code="last_admin")
 
 
+def query_team(studio_id: UUID) -> QuerySet[Member]:
+    return Member.for_studio(studio_id).exclude(status=Member.Status.REMOVED)
+
+
 def get_team_member(studio_id: UUID, member_id: UUID) -> Member:
-    return get_or_raise(Member.for_studio(studio_id).exclude(status=Member.Status.REMOVED), member_id)
+    return get_or_raise(query_team(studio_id), member_id)
 
 
 def publish_membership_change(member: Member) -> None:
@@ -46,21 +56,38 @@ def rename_member(*, member: Member, name: str) -> None:
         events.add_resource_change("members", member.id)
 
 
-def invite_member(*, actor: Member, email: str, role: str) -> Member:
-    """Invite the normalized `email`. A removed member gets the same row back, with their name and history."""
+def record_invitation(*, actor: Member, email: str, role: str, invitation_id: UUID | None) -> Member:
+    """Return the invited member. A removed member gets the same row back, with their name and history."""
     with lock_studio(actor.studio_id) as events:
         verify_admin(actor)
         member = Member.for_studio(actor.studio_id).filter(user__email=email).first()
-        if member is None:
-            member = create_invitation(studio=actor.studio, email=email, role=role)
-        elif member.status == Member.Status.REMOVED:
-            member.role, member.status = role, Member.Status.INVITED
-            member.save()
-        else:
+        if member and member.status != Member.Status.REMOVED:
+            if invitation_id and member.invitation_id == invitation_id:
+                return member
             code = "already_invited" if member.status == Member.Status.INVITED else "already_member"
             raise ConflictError(f"email belongs to a member with status={member.status}.", code=code)
+        verify_row_limit(query_team(actor.studio_id), max_count=MAX_MEMBER_COUNT, resource_name="members")
+        member = member or create_invitation(studio=actor.studio, email=email, role=role)
+        member.role, member.status = role, Member.Status.INVITED
+        member.invitation_id, member.is_invitation_mailed = invitation_id, False
+        member.save()
         events.add_resource_change("members", member.id)
     publish_membership_change(member)
+    return member
+
+
+def mail_invitation(*, member: Member, inviter: Member) -> None:
+    send_invitation(member=member, inviter=inviter)
+    member.is_invitation_mailed = True
+    member.save(update_fields=["is_invitation_mailed"])
+
+
+def invite_member(*, actor: Member, email: str, role: str, invitation_id: UUID | None = None) -> Member:
+    """Invite the normalized `email`. A repeated `invitation_id` sends the email only if none has gone out."""
+    member = record_invitation(actor=actor, email=email, role=role, invitation_id=invitation_id)
+    if not member.is_invitation_mailed:
+        with suppress(EmailError):
+            mail_invitation(member=member, inviter=actor)
     return member
 
 
@@ -68,7 +95,7 @@ def resend_invitation(*, actor: Member, member_id: UUID) -> None:
     member = get_team_member(actor.studio_id, member_id)
     if member.status != Member.Status.INVITED:
         raise ConflictError(f"Member with id={member_id} has already signed in.", code="already_member")
-    send_invitation(member=member, inviter=actor)
+    mail_invitation(member=member, inviter=actor)
 
 
 def change_role(*, actor: Member, member_id: UUID, role: str) -> Member:

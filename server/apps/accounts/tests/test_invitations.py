@@ -1,9 +1,12 @@
 from io import StringIO
+from uuid import uuid4
 
 import pytest
+from django.core.mail import send_mail
 from django.core.management import CommandError, call_command
 
 from apps.accounts.models import Member, Studio
+from apps.accounts.services import team
 from apps.accounts.throttles import InvitationThrottle
 from testing.api import create_api_client
 from testing.concurrency import send_concurrently
@@ -12,8 +15,8 @@ from testing.factories import create_member, create_test_studio
 EMAIL = "nora.quinn@example.com"
 
 
-def invite_member(api, email=EMAIL, role="agent"):
-    return api.post("/members", {"email": email, "role": role})
+def invite_member(api, email=EMAIL, role="agent", **values):
+    return api.post("/members", {"email": email, "role": role, **values})
 
 
 def run_create_studio(**overrides):
@@ -72,6 +75,51 @@ def test_concurrent_invitations_create_one_member(admin, mailoutbox):
     statuses = send_concurrently([lambda: invite_member(create_api_client(admin))] * 3)
 
     assert (statuses, len(mailoutbox)) == ([201, 409, 409], 1)
+
+
+def test_repeated_id_returns_the_invitation_without_a_second_email(admin_api, mailoutbox):
+    invitation_id = uuid4()
+    invitation = invite_member(admin_api, id=invitation_id).json()
+
+    response = invite_member(admin_api, id=invitation_id)
+
+    assert (response.status_code, response.json(), len(mailoutbox)) == (201, invitation, 1)
+
+
+def test_repeated_id_sends_the_email_that_failed(admin_api, start_smtp_outage, monkeypatch, mailoutbox):
+    invitation_id = uuid4()
+    start_smtp_outage()
+    invite_member(admin_api, id=invitation_id)
+    monkeypatch.setattr("apps.accounts.emails.send_mail", send_mail)
+
+    invitation = invite_member(admin_api, id=invitation_id).json()
+
+    assert (invitation["emailSent"], len(mailoutbox)) == (True, 1)
+
+
+def test_invitation_of_a_removed_member_can_be_repeated(admin_api, mailoutbox):
+    admin_api.delete(f"/members/{invite_member(admin_api).json()['id']}")
+    invitation_id = uuid4()
+
+    statuses = [invite_member(admin_api, id=invitation_id).status_code for _ in range(2)]
+
+    assert (statuses, len(mailoutbox)) == ([201, 201], 2)
+
+
+def test_new_id_for_an_invited_email_is_refused(admin_api):
+    invite_member(admin_api, id=uuid4())
+
+    assert invite_member(admin_api, id=uuid4()).json()["code"] == "already_invited"
+
+
+def test_full_team_accepts_an_invitation_only_after_a_removal(admin_api, agent, monkeypatch):
+    monkeypatch.setattr(team, "MAX_MEMBER_COUNT", 2)
+
+    refusal = invite_member(admin_api)
+    admin_api.delete(f"/members/{agent.id}")
+
+    assert (refusal.status_code, refusal.json()["code"]) == (400, "too_many_members")
+    assert invite_member(admin_api).status_code == 201
 
 
 def test_invitation_refreshes_the_users_other_studio(other_studio_api, agent, published_frames):

@@ -5,7 +5,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.access import MemberView
-from apps.accounts.emails import EmailError, send_invitation
 from apps.accounts.models import Member
 from apps.accounts.serializers import (
     ChangeRoleSerializer,
@@ -62,14 +61,7 @@ class MemberListView(MemberView):
         """The invitation is valid even when `emailSent` is false."""
         self.require_admin()
         member = team.invite_member(actor=self.member, **validate_input(InviteMemberSerializer, request.data))
-        try:
-            send_invitation(member=member, inviter=self.member)
-            is_email_sent = True
-        except EmailError:
-            is_email_sent = False
-        return Response(
-            InvitationSerializer(member, context={"is_email_sent": is_email_sent}).data, status=201
-        )
+        return Response(InvitationSerializer(member).data, status=201)
 
 
 class MemberDetailView(MemberView):

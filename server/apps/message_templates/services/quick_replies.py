@@ -1,15 +1,31 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from apps.accounts.limits import verify_row_limit
 from apps.accounts.models import Member
 from apps.accounts.ownership import require_creator_or_admin
+from apps.core.idempotency import find_repeated_row
 from apps.core.uniqueness import save_unique
 from apps.message_templates.models import QuickReply
 from apps.realtime.events import lock_studio
 
+MAX_QUICK_REPLY_COUNT = 1000
 
-def create_quick_reply(*, member: Member, shortcut: str, body: str) -> QuickReply:
+
+def create_quick_reply(
+    *, member: Member, shortcut: str, body: str, quick_reply_id: UUID | None = None
+) -> QuickReply:
     with lock_studio(member.studio_id) as events:
-        quick_reply = QuickReply(studio_id=member.studio_id, shortcut=shortcut, body=body, created_by=member)
+        if repeated_quick_reply := find_repeated_row(QuickReply, quick_reply_id, created_by_id=member.id):
+            return repeated_quick_reply
+        quick_replies = QuickReply.for_studio(member.studio_id)
+        verify_row_limit(quick_replies, max_count=MAX_QUICK_REPLY_COUNT, resource_name="quick_replies")
+        quick_reply = QuickReply(
+            id=quick_reply_id or uuid4(),
+            studio_id=member.studio_id,
+            shortcut=shortcut,
+            body=body,
+            created_by=member,
+        )
         save_unique(quick_reply, field_name="shortcut")
         events.add_resource_change("quickReplies", quick_reply.id)
     return quick_reply

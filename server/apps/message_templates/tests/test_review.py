@@ -4,6 +4,8 @@ import pytest
 import time_machine
 from django.utils import timezone
 
+from apps.message_templates.models import MessageTemplate
+from apps.message_templates.services import templates
 from apps.message_templates.tasks import requeue_due_submissions
 from testing.api import post_webhook
 from testing.factories import create_test_studio
@@ -156,3 +158,12 @@ def test_deleted_template_is_not_submitted(template_id, admin_api, gateway, task
     task_queue.run_until_empty()
 
     assert (list_outcomes(admin_api), gateway.get_bodies("/templates")) == ([], [])
+
+
+def test_rejected_template_is_resubmitted_above_the_limit(template_id, admin_api, monkeypatch):
+    MessageTemplate.objects.update(status=MessageTemplate.Status.REJECTED)
+    monkeypatch.setattr(templates, "MAX_TEMPLATE_COUNT", 0)
+
+    admin_api.post("/templates", TEMPLATE)
+
+    assert list_outcomes(admin_api) == [("pending", "")]

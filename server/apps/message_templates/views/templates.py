@@ -10,10 +10,7 @@ from apps.core.pagination import serialize_list
 from apps.core.schema import build_page_serializer
 from apps.core.serializers import validate_input
 from apps.message_templates.models import MessageTemplate
-from apps.message_templates.serializers import (
-    CreateTemplateSerializer,
-    TemplateSerializer,
-)
+from apps.message_templates.serializers import CreateTemplateSerializer, TemplateSerializer
 from apps.message_templates.services.templates import create_template, delete_template
 
 

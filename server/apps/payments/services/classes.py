@@ -1,8 +1,10 @@
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from apps.accounts.limits import verify_row_limit
 from apps.accounts.models import Studio
-from apps.core.errors import ApiError, ConflictError
+from apps.core.errors import ConflictError
+from apps.core.idempotency import find_repeated_row
 from apps.payments.models import ClassOffer
 from apps.payments.money import validate_amount
 from apps.realtime.events import StudioEvents, lock_studio
@@ -20,11 +22,12 @@ def save_class(events: StudioEvents, class_offer: ClassOffer, *, currency: str) 
     events.add_resource_change("classes", class_offer.id)
 
 
-def create_class(*, studio: Studio, title: str, price_minor: int) -> ClassOffer:
+def create_class(*, studio: Studio, title: str, price_minor: int, class_id: UUID | None = None) -> ClassOffer:
     with lock_studio(studio.id) as events:
-        if ClassOffer.for_studio(studio.id).count() >= MAX_CLASS_COUNT:
-            raise ApiError(f"A studio has at most {MAX_CLASS_COUNT} classes.", code="too_many_classes")
-        class_offer = ClassOffer(studio=studio, title=title, price_minor=price_minor)
+        if repeated_class := find_repeated_row(ClassOffer, class_id, studio_id=studio.id):
+            return repeated_class
+        verify_row_limit(ClassOffer.for_studio(studio.id), max_count=MAX_CLASS_COUNT, resource_name="classes")
+        class_offer = ClassOffer(id=class_id or uuid4(), studio=studio, title=title, price_minor=price_minor)
         save_class(events, class_offer, currency=studio.currency)
     return class_offer
 

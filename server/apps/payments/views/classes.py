@@ -12,6 +12,7 @@ from apps.payments.models import ClassOffer
 from apps.payments.serializers import (
     ClassOfferChangesSerializer,
     ClassOfferSerializer,
+    CreateClassOfferSerializer,
 )
 from apps.payments.services.classes import create_class, delete_class, update_class
 
@@ -24,11 +25,11 @@ class ClassListView(MemberView):
         return Response(serialize_list(ClassOfferSerializer, classes))
 
     @extend_schema(
-        operation_id="createClass", request=ClassOfferSerializer, responses={201: ClassOfferSerializer}
+        operation_id="createClass", request=CreateClassOfferSerializer, responses={201: ClassOfferSerializer}
     )
     def post(self, request: Request) -> Response:
         self.require_admin()
-        values = validate_input(ClassOfferSerializer, request.data)
+        values = validate_input(CreateClassOfferSerializer, request.data)
         class_offer = create_class(studio=self.member.studio, **values)
         return Response(ClassOfferSerializer(class_offer).data, status=201)
 

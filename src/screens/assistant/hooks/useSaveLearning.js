@@ -1,9 +1,8 @@
 import { useCreateLearningMutation } from '../../../api/learningsApi';
-import { useRequestId } from '../../../hooks/useRequestId';
+import { useSaveItem } from '../../../hooks/useSaveItem';
 
 /** Returns `saveLearning({question, answer})`, which resolves to the pending learning. */
 export function useSaveLearning(sourceMessageId) {
-  const getRequestId = useRequestId();
-  const [createLearning] = useCreateLearningMutation();
-  return (values) => createLearning({ id: getRequestId(values), sourceMessageId, ...values }).unwrap();
+  const createLearning = useSaveItem(useCreateLearningMutation());
+  return (values) => createLearning({ sourceMessageId, ...values });
 }

@@ -5,6 +5,7 @@ import { useDeleteClassMutation, useSaveClassMutation } from '../../../api/payme
 import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
 import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
+import { useSaveItem } from '../../../hooks/useSaveItem';
 import { selectStudio } from '../../../store/directory/selectors';
 import { formatAmountInput, parseAmount } from '../../../utils/money';
 import { buildTextRules } from '../../../utils/textValidation';
@@ -15,7 +16,7 @@ const DUPLICATE_ERROR = { name: 'title', message: 'There is already a class with
 
 export function ClassForm({ item: classOffer, onSaved, onDeleted }) {
   const studio = useSelector(selectStudio);
-  const [saveClass] = useSaveClassMutation();
+  const saveClass = useSaveItem(useSaveClassMutation(), classOffer);
   const [deleteClass] = useDeleteClassMutation();
   const confirmDelete = useConfirmedDelete();
   const defaultValues = classOffer
@@ -24,11 +25,7 @@ export function ClassForm({ item: classOffer, onSaved, onDeleted }) {
   const form = useForm({ defaultValues });
 
   async function handleSubmit({ title, price }) {
-    await saveClass({
-      id: classOffer?.id,
-      title,
-      priceMinor: parseAmount(price, studio).amountMinor,
-    }).unwrap();
+    await saveClass({ title, priceMinor: parseAmount(price, studio).amountMinor });
     onSaved();
   }
 

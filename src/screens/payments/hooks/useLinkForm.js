@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useListClassesQuery } from '../../../api/paymentsApi';
 import { useSheetDiscardGuard } from '../../../components/SheetContext';
 import { parseAmount } from '../../../utils/money';
+import { collapseWhitespace } from '../../replyTools/collapseWhitespace';
 
 function getClassTerms(classOffer) {
   if (!classOffer) return null;
@@ -12,7 +13,7 @@ function getClassTerms(classOffer) {
 
 function getCustomTerms({ amount, description }, studio) {
   const { amountMinor } = parseAmount(amount, studio);
-  return amountMinor ? { amountMinor, description: description.trim().replace(/\s+/g, ' ') } : null;
+  return amountMinor ? { amountMinor, description: collapseWhitespace(description) } : null;
 }
 
 /** `terms` is `{amountMinor, description, classId?}`, or null until there is an amount. */

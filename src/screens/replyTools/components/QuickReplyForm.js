@@ -4,6 +4,7 @@ import { useDeleteQuickReplyMutation, useSaveQuickReplyMutation } from '../../..
 import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
 import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
+import { useSaveItem } from '../../../hooks/useSaveItem';
 import { buildTextRules, MAX_TEXT_LENGTH } from '../../../utils/textValidation';
 
 const { validate: validateShortcut } = buildTextRules('Choose a short word to find it by.', 30);
@@ -12,7 +13,7 @@ const BODY_RULES = buildTextRules('Write the reply.', MAX_TEXT_LENGTH);
 const DUPLICATE_ERROR = { name: 'shortcut', message: 'Another quick reply has this shortcut.' };
 
 export function QuickReplyForm({ item: quickReply, onSaved, onDeleted, onBack }) {
-  const [saveQuickReply] = useSaveQuickReplyMutation();
+  const saveQuickReply = useSaveItem(useSaveQuickReplyMutation(), quickReply);
   const [deleteQuickReply] = useDeleteQuickReplyMutation();
   const confirmDelete = useConfirmedDelete();
   const form = useForm({
@@ -33,7 +34,7 @@ export function QuickReplyForm({ item: quickReply, onSaved, onDeleted, onBack })
       form={form}
       submitLabel={quickReply ? 'Save' : 'Create quick reply'}
       duplicateError={DUPLICATE_ERROR}
-      onSubmit={async (values) => onSaved(await saveQuickReply({ id: quickReply?.id, ...values }).unwrap())}
+      onSubmit={(values) => saveQuickReply(values).then(onSaved)}
       onDelete={quickReply && handleDelete}
       onBack={onBack}
     >

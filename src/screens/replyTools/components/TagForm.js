@@ -5,6 +5,7 @@ import { TagBadge } from '../../../components/Badge';
 import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
 import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
+import { useSaveItem } from '../../../hooks/useSaveItem';
 import { buildTextRules } from '../../../utils/textValidation';
 import { TagColorField } from './TagColorField';
 
@@ -12,7 +13,7 @@ const NAME_RULES = buildTextRules('Give the tag a name.', 30);
 const DUPLICATE_ERROR = { name: 'name', message: 'There is already a tag with this name.' };
 
 export function TagForm({ item: tag, onSaved, onDeleted, onBack }) {
-  const [saveTag] = useSaveTagMutation();
+  const saveTag = useSaveItem(useSaveTagMutation(), tag);
   const [deleteTag] = useDeleteTagMutation();
   const confirmDelete = useConfirmedDelete();
   const form = useForm({ defaultValues: { name: tag?.name ?? '', color: tag?.color ?? 'cyan' } });
@@ -32,7 +33,7 @@ export function TagForm({ item: tag, onSaved, onDeleted, onBack }) {
       form={form}
       submitLabel={tag ? 'Save' : 'Create tag'}
       duplicateError={DUPLICATE_ERROR}
-      onSubmit={async (values) => onSaved(await saveTag({ id: tag?.id, ...values }).unwrap())}
+      onSubmit={(values) => saveTag(values).then(onSaved)}
       onDelete={tag && handleDelete}
       onBack={onBack}
     >

@@ -5,6 +5,7 @@ import { useCreateTemplateMutation } from '../../../api/replyToolsApi';
 import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
 import { useToast } from '../../../components/ToastProvider';
+import { useSaveItem } from '../../../hooks/useSaveItem';
 import { buildTextRules } from '../../../utils/textValidation';
 import { appendVariable, getTemplateTextError, parseLanguageCode } from '../templateText';
 import { FieldAction } from './FieldAction';
@@ -17,7 +18,7 @@ const DUPLICATE_ERROR = { name: 'name', message: 'There is already a template wi
 
 /** Submits a new template. With `item`, a rejected template, it starts from that one's text. */
 export function TemplateForm({ item, onSaved }) {
-  const [createTemplate] = useCreateTemplateMutation();
+  const createTemplate = useSaveItem(useCreateTemplateMutation());
   const showToast = useToast();
   const form = useForm({
     defaultValues: {
@@ -28,7 +29,7 @@ export function TemplateForm({ item, onSaved }) {
   });
 
   async function submitTemplate(values) {
-    await createTemplate({ ...values, language: parseLanguageCode(values.language) }).unwrap();
+    await createTemplate({ ...values, language: parseLanguageCode(values.language) });
     showToast({ message: 'Submitted for review' });
     onSaved();
   }

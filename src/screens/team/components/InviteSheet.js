@@ -1,17 +1,18 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useController, useForm } from 'react-hook-form';
 
-import { getErrorMessage } from '../../../api/errorMessages';
 import { useInviteMemberMutation } from '../../../api/teamApi';
 import { Sheet } from '../../../components/Sheet';
 import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
 import { useToast } from '../../../components/ToastProvider';
+import { useSaveItem } from '../../../hooks/useSaveItem';
 import { EMAIL_INPUT_PROPS, EMAIL_RULES } from '../../../utils/emails';
 import { TEAM_ERROR_MESSAGES } from '../errorMessages';
 import { RolePicker } from './RolePicker';
 
 const REQUIRED_EMAIL_RULES = { ...EMAIL_RULES, required: 'Enter their e-mail.' };
+const EMAIL_ERROR_CODES = ['invalid', 'already_member', 'already_invited'];
 
 function describeInvitation({ email, emailSent }) {
   return emailSent ? `Invitation sent to ${email}` : `${email} can sign in now, but we couldn't e-mail them.`;
@@ -21,20 +22,25 @@ function InviteForm({ onInvited }) {
   const showToast = useToast();
   const form = useForm({ defaultValues: { email: '', role: 'agent' } });
   const { field: roleField } = useController({ control: form.control, name: 'role' });
-  const [inviteMember] = useInviteMemberMutation();
+  const inviteMember = useSaveItem(useInviteMemberMutation());
 
   async function sendInvitation(values) {
-    const { data, error } = await inviteMember(values);
-    if (error) {
-      form.setError('email', { message: getErrorMessage(error, TEAM_ERROR_MESSAGES) });
-      return;
+    try {
+      showToast({ message: describeInvitation(await inviteMember(values)) });
+      onInvited();
+    } catch (error) {
+      if (!EMAIL_ERROR_CODES.includes(error.code)) throw error;
+      form.setError('email', { message: TEAM_ERROR_MESSAGES[error.code] });
     }
-    showToast({ message: describeInvitation(data) });
-    onInvited();
   }
 
   return (
-    <SheetForm form={form} submitLabel="Send invitation" onSubmit={sendInvitation}>
+    <SheetForm
+      form={form}
+      submitLabel="Send invitation"
+      errorMessages={TEAM_ERROR_MESSAGES}
+      onSubmit={sendInvitation}
+    >
       <FormField
         control={form.control}
         name="email"

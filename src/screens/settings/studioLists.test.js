@@ -1,0 +1,77 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { navigateTo, pressControl, renderApp } from '../../testing/renderApp';
+import { buildPage } from '../../testing/samples';
+import { buildHttpError } from '../../testing/stubServer';
+
+const LISTS = [
+  {
+    routeName: 'Tags',
+    path: '/tags',
+    buttons: ['New tag', 'Create tag'],
+    fields: { 'Tag name': 'Trial' },
+    limit: ['too_many_tags', /500 tags/],
+  },
+  {
+    routeName: 'QuickReplies',
+    path: '/quick-replies',
+    buttons: ['New quick reply', 'Create quick reply'],
+    fields: { Shortcut: 'parking', Reply: 'In the courtyard.' },
+    limit: ['too_many_quick_replies', /1,000 quick replies/],
+  },
+  {
+    routeName: 'Templates',
+    path: '/templates',
+    buttons: ['New template', 'Submit for review'],
+    fields: { 'Template name': 'Reminder', Text: 'See you soon.' },
+    limit: ['too_many_templates', /500 templates/],
+  },
+  {
+    routeName: 'Classes',
+    path: '/classes',
+    buttons: ['New class', 'Create class'],
+    fields: { Name: 'Barre', Price: '18' },
+    limit: ['too_many_classes', /200 classes/],
+  },
+  {
+    routeName: 'Team',
+    path: '/members',
+    buttons: ['Invite', 'Send invitation'],
+    fields: { 'E-mail': 'nora@example.com' },
+    limit: ['too_many_members', /500 people/],
+  },
+];
+
+describe.each(LISTS)('$routeName', ({ routeName, path, buttons, fields, limit }) => {
+  const [openLabel, submitLabel] = buttons;
+
+  async function submitFailingForm(error) {
+    const routes = { [`GET ${path}`]: buildPage([]), [`POST ${path}`]: () => Promise.reject(error) };
+    const { server } = await renderApp({ routes });
+    await navigateTo(routeName);
+    await pressControl('button', openLabel);
+    for (const [label, text] of Object.entries(fields))
+      fireEvent.changeText(screen.getByLabelText(label), text);
+    await pressControl('button', submitLabel);
+    return server;
+  }
+
+  test('a full list states its limit and keeps the input', async () => {
+    const [code, message] = limit;
+
+    await submitFailingForm(buildHttpError(400, code));
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    for (const text of Object.values(fields)) expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
+  });
+
+  test('a retry after a lost response repeats the request with its id', async () => {
+    const server = await submitFailingForm({ code: 'ERR_NETWORK' });
+
+    await pressControl('button', submitLabel);
+
+    const [request, repeatedRequest] = server.listRequests(`POST ${path}`);
+    expect(request.data.id).toEqual(expect.any(String));
+    expect(repeatedRequest).toEqual(request);
+  });
+});
