@@ -30,7 +30,12 @@ class StudioSubscription:
 
     async def join_group(self) -> str:
         channel_name = await self.layer.new_channel()
-        await self.layer.group_add(self.group_name, channel_name)
+        try:
+            await self.layer.group_add(self.group_name, channel_name)
+        except Exception:
+            # The layer has recorded the member already, and would queue events for it without a reader.
+            await self.layer.group_discard(self.group_name, channel_name)
+            raise
         return channel_name
 
     async def distribute_events(self) -> None:
@@ -68,4 +73,5 @@ async def subscribe_to_studio(studio_id: UUID) -> AsyncIterator[EventQueue]:
             # Waiting for the join first lets the distribution task leave the group that it joined.
             await asyncio.wait([subscription.channel_task])
             subscription.distribution_task.cancel()
-            await asyncio.wait([subscription.distribution_task])
+            # A failed join has already been raised to each subscriber.
+            await asyncio.gather(subscription.distribution_task, return_exceptions=True)
