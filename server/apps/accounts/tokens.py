@@ -2,18 +2,13 @@ from dataclasses import dataclass
 from functools import lru_cache
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from apps.accounts.models import AuthSession, Member
-
-# Every request runs this query, and building it through the ORM took a quarter of an inbox page's time.
-MEMBER_QUERY = """
-    SELECT member.* FROM accounts_member member
-    JOIN accounts_authsession session ON session.user_id = member.user_id
-    WHERE member.id = %s AND member.access_version = %s AND session.id = %s AND member.status <> 'removed'
-"""
+from apps.core.compiled_queries import compile_query
 
 
 @dataclass(frozen=True)
@@ -58,7 +53,17 @@ def verify_token(encoded_token: str) -> TokenClaims:
     )
 
 
+@compile_query()
+def list_session_members(*, member_id: UUID, access_version: int, session_id: UUID) -> QuerySet[Member]:
+    session = AuthSession.objects.filter(id=session_id)
+    return Member.objects.filter(
+        id=member_id, access_version=access_version, user_id__in=session.values("user_id")
+    ).exclude(status=Member.Status.REMOVED)
+
+
 def find_member(claims: TokenClaims) -> Member | None:
     """Return the member, or None once the membership is removed or the session is revoked."""
-    members = Member.objects.raw(MEMBER_QUERY, [claims.member_id, claims.access_version, claims.session_id])
-    return next(iter(members), None)
+    members = list_session_members(
+        member_id=claims.member_id, access_version=claims.access_version, session_id=claims.session_id
+    )
+    return members[0] if members else None

@@ -4,14 +4,23 @@ from django.db.models import Q, QuerySet
 
 from apps.assistant.models import AssistantRequest, Learning
 from apps.conversations.models import Conversation
+from apps.core.compiled_queries import compile_query
 
 
 def query_requests(conversation: Conversation) -> QuerySet[AssistantRequest]:
     return AssistantRequest.objects.filter(conversation=conversation)
 
 
-def query_pending_requests(conversation: Conversation) -> QuerySet[AssistantRequest]:
-    return query_requests(conversation).filter(status=AssistantRequest.Status.PENDING)
+@compile_query()
+def list_pending_requests(*, conversation_id: UUID) -> QuerySet[AssistantRequest]:
+    return AssistantRequest.objects.filter(
+        conversation_id=conversation_id, status=AssistantRequest.Status.PENDING
+    )
+
+
+def find_pending_request(conversation: Conversation, *, is_automatic: bool) -> AssistantRequest | None:
+    requests = list_pending_requests(conversation_id=conversation.id)
+    return next((request for request in requests if request.is_automatic == is_automatic), None)
 
 
 def find_displayed_request(conversation: Conversation) -> AssistantRequest | None:

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from apps.assistant.models import AssistantRequest
-from apps.assistant.queries import query_pending_requests
+from apps.assistant.queries import find_pending_request
 from apps.assistant.tasks import process_assistant_request
 from apps.conversations.models import Message
 from apps.core.clock import get_current_time
@@ -17,7 +17,7 @@ def schedule_assistant_reply(events: StudioEvents, message: Message) -> None:
     conversation = message.conversation
     if conversation.is_assistant_paused or not conversation.is_window_open:
         return
-    request = query_pending_requests(conversation).filter(is_automatic=True).first() or AssistantRequest(
+    request = find_pending_request(conversation, is_automatic=True) or AssistantRequest(
         studio_id=events.studio_id,
         conversation=conversation,
         is_automatic=True,

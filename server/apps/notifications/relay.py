@@ -9,7 +9,7 @@ from apps.gateway.client import (
     post_to_gateway,
 )
 from apps.gateway.retries import acquire_lease, run_attempt
-from apps.notifications.devices import query_recipient_devices
+from apps.notifications.devices import list_recipient_devices
 from apps.notifications.models import DeviceToken, PendingNotification
 
 logger = logging.getLogger(__name__)
@@ -34,8 +34,9 @@ def attempt_relay(message_id: UUID) -> int | None:
 
 def post_notification(notification: PendingNotification) -> None:
     message = notification.message
-    if devices := list(query_recipient_devices(message.conversation).values("token", "platform")):
-        body = {"devices": devices, **build_content(message)}
+    if devices := list_recipient_devices(message.conversation):
+        recipients = [{"token": device.token, "platform": device.platform} for device in devices]
+        body = {"devices": recipients, **build_content(message)}
         response = post_to_gateway("/notifications", body, idempotency_key=f"notification:{message.id}")
         DeviceToken.objects.filter(token__in=response.get("invalidTokens") or []).delete()
     notification.delete()

@@ -3,8 +3,10 @@ from contextlib import contextmanager
 from typing import Any
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
+from django.db.models import QuerySet
 
+from apps.core.compiled_queries import compile_query
 from apps.core.errors import NotFoundError
 from apps.realtime.models import StudioSequence
 from apps.realtime.publishing import Frame, publish_frames
@@ -44,17 +46,37 @@ def lock_studio(studio_id: UUID) -> Iterator[StudioEvents]:
     Read the rows to change inside the block. Do not nest blocks, and make no network call in one.
     """
     with transaction.atomic():
-        counter = StudioSequence.objects.filter(studio_id=studio_id)
-        values = list(counter.select_for_update().values_list("value", flat=True))
-        if not values:
+        counters = lock_counters(studio_id=studio_id)
+        if not counters:
             raise NotFoundError(f"Studio with id={studio_id} does not exist.")
-        events = StudioEvents(studio_id, values[0])
+        events = StudioEvents(studio_id, counters[0].value)
         # Registered before the block's own commit hooks, so that the frames never wait for the task broker.
         transaction.on_commit(lambda: publish_frames(studio_id=studio_id, frames=events.frames), robust=True)
         yield events
-        if events.frames and not counter.filter(value=values[0]).update(value=events.sequence):
+        if events.frames and not advance_counter(counters[0], events.sequence):
             raise RuntimeError(f"lock_studio was nested for studio_id={studio_id}: sequences would repeat.")
 
 
+@compile_query()
+def lock_counters(*, studio_id: UUID) -> QuerySet[StudioSequence]:
+    return StudioSequence.objects.filter(studio_id=studio_id).select_for_update()
+
+
+@compile_query()
+def list_counters(*, studio_id: UUID) -> QuerySet[StudioSequence]:
+    return StudioSequence.objects.filter(studio_id=studio_id)
+
+
+def advance_counter(counter: StudioSequence, value: int) -> bool:
+    """Store `value`, and return False instead if the row has changed since `counter` was read."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "UPDATE realtime_studiosequence SET value = %s WHERE studio_id = %s AND value = %s",
+            [value, counter.studio_id, counter.value],
+        )
+        return cursor.rowcount == 1
+
+
 def get_committed_sequence(studio_id: UUID) -> int:
-    return StudioSequence.objects.values_list("value", flat=True).get(studio_id=studio_id)
+    [counter] = list_counters(studio_id=studio_id)
+    return counter.value

@@ -24,10 +24,9 @@ NUMBER = r"\d+(?:[.,]\d+)*"
 
 
 def compose_with_model(prompt: Prompt) -> Decision:
-    learnings = search_learnings(
-        prompt.studio.id, f"{prompt.question_text}\n{prompt.instruction}", MAX_LEARNING_COUNT
-    )
-    classes = list_classes(prompt.studio.id)
+    search_text = f"{prompt.question_text}\n{prompt.instruction}"
+    learnings = search_learnings(prompt.studio.id, search_text)[:MAX_LEARNING_COUNT]
+    classes = list_classes(studio_id=prompt.studio.id)
     knowledge = model_prompt.describe_knowledge(prompt, learnings, classes)
     try:
         completion = request_completion(

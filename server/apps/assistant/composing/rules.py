@@ -11,7 +11,6 @@ from apps.assistant.knowledge.vocabulary import INSTRUCTION_WORDS
 from apps.assistant.models import MAX_QUESTION_LENGTH, AssistantRequest
 from apps.payments.money import format_amount
 
-MAX_CANDIDATE_COUNT = 30
 MAX_LISTED_CLASS_COUNT = 15
 UNKNOWN_ANSWER = NoReply(AssistantRequest.Reason.UNKNOWN_ANSWER)
 
@@ -23,7 +22,9 @@ def compose_with_rules(prompt: Prompt) -> Decision:
     if intents.is_greeting(text):
         return TextReply(f"Hello, and welcome to {prompt.studio.name}! How can I help?")
     if prompt.offered_class_id and intents.is_consent(text):
-        offers = [offer for offer in list_classes(prompt.studio.id) if offer.id == prompt.offered_class_id]
+        offers = [
+            offer for offer in list_classes(studio_id=prompt.studio.id) if offer.id == prompt.offered_class_id
+        ]
         return PaymentLinkReply(offers[0]) if offers else UNKNOWN_ANSWER
     return answer_from_knowledge(prompt.studio, text)
 
@@ -37,8 +38,8 @@ def extract_instruction_topic(instruction: str) -> str:
 def answer_from_knowledge(studio: Studio, text: str) -> Decision:
     if len(text) > MAX_QUESTION_LENGTH:
         return UNKNOWN_ANSWER
-    match = match_catalogue(text, list_classes(studio.id))
-    candidates = search_learnings(studio.id, text, MAX_CANDIDATE_COUNT)
+    match = match_catalogue(text, list_classes(studio_id=studio.id))
+    candidates = search_learnings(studio.id, text)
     # A learning overrides the catalogue only if it asks the same thing, not if it merely names the class.
     if learning := match_learning(text, candidates, studio.name, is_strict=match is not None):
         return TextReply(learning.answer, learning=learning)

@@ -28,17 +28,21 @@ def replace_phrases(text: str) -> str:
     return text
 
 
+@lru_cache(maxsize=20_000)
+def fetch_stem(word: str) -> str | None:
+    """Return the stem of `word` in PostgreSQL's English dictionary, or None for a stop word."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT (ts_lexize('english_stem', %s))[1]", [word])
+        return cursor.fetchone()[0]
+
+
 def stem_words(words: Iterable[str]) -> dict[str, str]:
     """Map each word to its stem. Stop words are left out."""
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT word, ts_lexize('english_stem', word) FROM unnest(%s::text[]) AS word", [list(set(words))]
-        )
-        rows = cursor.fetchall()
+    stems = {word: fetch_stem(word) for word in words}
     return {
-        word: stems[0] if stems and word not in vocabulary.STATUS_WORDS else word
-        for word, stems in rows
-        if stems or word in vocabulary.SIGNIFICANT_STOP_WORDS
+        word: stem if stem and word not in vocabulary.STATUS_WORDS else word
+        for word, stem in stems.items()
+        if stem or word in vocabulary.SIGNIFICANT_STOP_WORDS
     }
 
 
@@ -71,7 +75,7 @@ def extract_term_groups(texts: list[str]) -> list[list[Terms]]:
 
 
 def extract_terms(texts: list[str]) -> list[Terms]:
-    """Return the terms of each of `texts`, in one query."""
+    """Return the terms of each of `texts`."""
     return [frozenset().union(*groups) for groups in extract_term_groups(texts)]
 
 

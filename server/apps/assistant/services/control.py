@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from apps.accounts.models import Studio
 from apps.assistant.models import AssistantRequest
-from apps.assistant.queries import query_pending_requests
+from apps.assistant.queries import find_pending_request, list_pending_requests
 from apps.assistant.services.outcomes import publish_request, record_no_reply
 from apps.assistant.services.prompts import list_recent_messages
 from apps.assistant.services.replying import find_no_reply_reason
@@ -33,7 +33,7 @@ def pause_assistant(*, studio_id: UUID, conversation_id: UUID, hours: int | None
             get_current_time() + timedelta(hours=hours) if hours else PAUSED_INDEFINITELY
         )
         save_conversation(events, conversation)
-        for request in query_pending_requests(conversation):
+        for request in list_pending_requests(conversation_id=conversation.id):
             request.conversation = conversation
             record_no_reply(
                 events, request, find_no_reply_reason(request) or AssistantRequest.Reason.ASSISTANT_PAUSED
@@ -70,7 +70,7 @@ def ask_assistant(
         require_open_window(conversation)
 
         now = get_current_time()
-        if previous_request := query_pending_requests(conversation).filter(is_automatic=False).first():
+        if previous_request := find_pending_request(conversation, is_automatic=False):
             if previous_request.expires_at > now:
                 raise ConflictError(f"Request id={previous_request.id} is pending.", code="assistant_busy")
             record_no_reply(events, previous_request, AssistantRequest.Reason.TIMED_OUT)

@@ -1,16 +1,21 @@
+from uuid import UUID
+
 from django.db.models import QuerySet
 
 from apps.assistant.composing.types import Prompt
 from apps.assistant.models import AssistantRequest
 from apps.assistant.queries import query_requests
 from apps.conversations.models import Conversation, Message
+from apps.core.compiled_queries import compile_query
 
 MAX_HISTORY_LENGTH = 20
 REPLY_SENDER_TYPES = [Message.SenderType.MEMBER, Message.SenderType.ASSISTANT]
 
 
-def query_replies_after(conversation: Conversation, sequence: int) -> QuerySet[Message]:
-    return conversation.messages.filter(
+@compile_query()
+def list_replies_after(*, conversation_id: UUID, sequence: int) -> QuerySet[Message]:
+    return Message.objects.filter(
+        conversation_id=conversation_id,
         sender_type__in=REPLY_SENDER_TYPES,
         # Implied by the next condition, but this one has an index.
         version__gt=sequence,
@@ -18,10 +23,20 @@ def query_replies_after(conversation: Conversation, sequence: int) -> QuerySet[M
     )
 
 
+@compile_query()
+def list_newest_messages(*, conversation_id: UUID, last_sequence: int) -> QuerySet[Message]:
+    messages = Message.objects.filter(conversation_id=conversation_id, created_sequence__lte=last_sequence)
+    return messages.order_by("-created_at", "-created_sequence")[:MAX_HISTORY_LENGTH]
+
+
 def list_recent_messages(conversation: Conversation, last_sequence: int) -> list[Message]:
     """Return the latest messages up to `last_sequence`, oldest first."""
-    messages = conversation.messages.filter(created_sequence__lte=last_sequence)
-    return list(messages.order_by("-created_at", "-created_sequence")[:MAX_HISTORY_LENGTH])[::-1]
+    return list_newest_messages(conversation_id=conversation.id, last_sequence=last_sequence)[::-1]
+
+
+def find_offered_class_id(conversation: Conversation, reply: Message) -> UUID | None:
+    requests = query_requests(conversation).filter(message=reply)
+    return requests.values_list("offered_class_id", flat=True).first()
 
 
 def build_prompt(request: AssistantRequest) -> Prompt:
@@ -32,7 +47,6 @@ def build_prompt(request: AssistantRequest) -> Prompt:
     first_sequence = request.first_sequence
     if last_reply and request.is_automatic:
         first_sequence = max(first_sequence, last_reply.created_sequence)
-    offers = query_requests(conversation).filter(message=last_reply, offered_class_id__isnull=False)
     return Prompt(
         studio=conversation.studio,
         questions=[
@@ -43,5 +57,5 @@ def build_prompt(request: AssistantRequest) -> Prompt:
         ],
         history=history,
         instruction=request.instruction,
-        offered_class_id=offers.values_list("offered_class_id", flat=True).first() if last_reply else None,
+        offered_class_id=find_offered_class_id(conversation, last_reply) if last_reply else None,
     )

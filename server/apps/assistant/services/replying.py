@@ -11,9 +11,10 @@ from apps.assistant.composing.types import NoReply, PaymentLinkReply, TextReply
 from apps.assistant.models import AssistantRequest
 from apps.assistant.queries import query_requests
 from apps.assistant.services.outcomes import record_no_reply, record_reply
-from apps.assistant.services.prompts import build_prompt, query_replies_after
+from apps.assistant.services.prompts import build_prompt, list_replies_after
 from apps.conversations.models import Message
 from apps.conversations.services.sending import send_message
+from apps.core.compiled_queries import compile_query
 from apps.core.errors import ApiError
 from apps.payments.models import Payment
 from apps.payments.services.links import request_payment_link, send_payment_link
@@ -31,13 +32,23 @@ def query_current_request(request_id: UUID, last_sequence: int) -> QuerySet[Assi
     """The request, unless it has ended or a later inbound message has extended it."""
     return AssistantRequest.objects.filter(
         id=request_id, last_sequence=last_sequence, status=AssistantRequest.Status.PENDING
-    ).select_related("conversation__studio", "conversation__contact")
+    )
+
+
+@compile_query(select_related=["conversation", "conversation__contact", "conversation__studio"])
+def list_current_requests(*, request_id: UUID, last_sequence: int) -> QuerySet[AssistantRequest]:
+    return query_current_request(request_id, last_sequence)
+
+
+def find_current_request(request_id: UUID, last_sequence: int) -> AssistantRequest | None:
+    requests = list_current_requests(request_id=request_id, last_sequence=last_sequence)
+    return requests[0] if requests else None
 
 
 def process_request(request_id: UUID, last_sequence: int) -> None:
     current_requests = query_current_request(request_id, last_sequence)
     is_claimed_now = current_requests.filter(is_claimed=False).update(is_claimed=True)
-    if is_claimed_now and (request := current_requests.first()):
+    if is_claimed_now and (request := find_current_request(request_id, last_sequence)):
         complete_request(request, prepare_result(request))
 
 
@@ -63,7 +74,7 @@ def prepare_result(request: AssistantRequest) -> Result:
 
 def complete_request(claimed_request: AssistantRequest, result: Result) -> None:
     with lock_studio(claimed_request.studio_id) as events:
-        request = query_current_request(claimed_request.id, claimed_request.last_sequence).first()
+        request = find_current_request(claimed_request.id, claimed_request.last_sequence)
         if request is None:
             return
         if reason := find_no_reply_reason(request):
@@ -84,11 +95,11 @@ def complete_request(claimed_request: AssistantRequest, result: Result) -> None:
 def find_no_reply_reason(request: AssistantRequest) -> AssistantRequest.Reason | None:
     """Return why nothing may be sent for `request` now, or None."""
     conversation = request.conversation
-    replies = query_replies_after(conversation, request.last_sequence)
+    replies = list_replies_after(conversation_id=conversation.id, sequence=request.last_sequence)
     # An instruction is not satisfied by an automatic reply that was sent after the request.
     if request.instruction:
-        replies = replies.filter(sender_type=Message.SenderType.MEMBER)
-    if replies.exists():
+        replies = [reply for reply in replies if reply.sender_type == Message.SenderType.MEMBER]
+    if replies:
         return Reason.ALREADY_ANSWERED
     if conversation.is_assistant_paused:
         return Reason.ASSISTANT_PAUSED

@@ -1,7 +1,12 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+
 from apps.contacts.models import MAX_NAME_LENGTH, Contact, Lead
 from apps.contacts.phones import build_phone_key
 from apps.contacts.services.leads import add_contact_change, adjust_stage_count, set_archived
 from apps.conversations.models import Conversation
+from apps.core.compiled_queries import compile_query
 from apps.core.text import collapse_whitespace
 from apps.realtime.events import StudioEvents
 
@@ -9,13 +14,20 @@ INBOUND_SOURCE = "chat"
 
 
 def create_contact_records(events: StudioEvents, *, contact: Contact, source: str) -> Conversation:
-    """Insert `contact` with its lead and conversation. The caller then calls `save_conversation`."""
+    """Insert `contact` and its lead. The caller inserts the returned conversation by `save_conversation`."""
     contact.phone_key = build_phone_key(contact.phone)
     contact.save(force_insert=True)
     lead = Lead.objects.create(studio_id=events.studio_id, contact=contact, source=source)
     adjust_stage_count(events, lead.stage, 1)
     add_contact_change(events, contact)
-    return Conversation.objects.create(studio_id=events.studio_id, contact=contact)
+    return Conversation(studio_id=events.studio_id, contact=contact)
+
+
+@compile_query(select_related=["contact", "studio"])
+def list_conversations_by_phone(*, studio_id: UUID, phone_key: str) -> QuerySet[Conversation]:
+    return Conversation.for_studio(studio_id).filter(
+        contact__studio_id=studio_id, contact__phone_key=phone_key
+    )
 
 
 def find_or_create_conversation(
@@ -23,16 +35,12 @@ def find_or_create_conversation(
 ) -> Conversation:
     """Return the conversation with the E.164 `phone`. The caller then records a message in it."""
     name = collapse_whitespace(profile_name)[:MAX_NAME_LENGTH]
-    conversation = (
-        Conversation.for_studio(events.studio_id)
-        .select_related("contact", "studio")
-        .filter(contact__studio_id=events.studio_id, contact__phone_key=build_phone_key(phone))
-        .first()
-    )
-    if conversation is None:
+    conversations = list_conversations_by_phone(studio_id=events.studio_id, phone_key=build_phone_key(phone))
+    if not conversations:
         contact = Contact(studio_id=events.studio_id, phone=phone, name=name)
         return create_contact_records(events, contact=contact, source=source)
 
+    [conversation] = conversations
     contact = conversation.contact
     should_rename = bool(name) and name != contact.name and not contact.is_name_set_by_staff
     should_restore = contact.archived and source == INBOUND_SOURCE

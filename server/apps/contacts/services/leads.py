@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from django.db.models import F
+
 from apps.contacts.models import Contact, Lead, StageCounter
 from apps.contacts.queries import query_leads
 from apps.core.clock import get_current_time
@@ -14,9 +16,9 @@ def add_contact_change(events: StudioEvents, contact: Contact) -> None:
 
 
 def adjust_stage_count(events: StudioEvents, stage: str, delta: int) -> None:
-    counter, _ = StageCounter.objects.get_or_create(studio_id=events.studio_id, stage=stage)
-    counter.lead_count += delta
-    counter.save(update_fields=["lead_count"])
+    counters = StageCounter.for_studio(events.studio_id).filter(stage=stage)
+    if not counters.update(lead_count=F("lead_count") + delta):
+        StageCounter.objects.create(studio_id=events.studio_id, stage=stage, lead_count=delta)
 
 
 def set_stage(events: StudioEvents, lead: Lead, stage: str) -> None:

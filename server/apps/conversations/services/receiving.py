@@ -1,22 +1,27 @@
 from datetime import UTC, datetime
+from uuid import UUID
+
+from django.db.models import QuerySet
 
 from apps.conversations.models import Conversation, Message
 from apps.conversations.services.triage import apply_attention_reason
 from apps.conversations.services.versioning import insert_message
 from apps.core.clock import get_current_time, truncate_to_milliseconds
+from apps.core.compiled_queries import compile_query
 from apps.media.models import Media
 from apps.realtime.events import StudioEvents
 
 EARLIEST_SENT_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 
 
-def is_message_recorded(events: StudioEvents, external_id: str) -> bool:
+@compile_query()
+def list_recorded_messages(*, studio_id: UUID, external_id: str) -> QuerySet[Message]:
     sender_types = [Message.SenderType.CONTACT, Message.SenderType.AUTOMATION]
-    return (
-        Message.for_studio(events.studio_id)
-        .filter(external_id=external_id, sender_type__in=sender_types)
-        .exists()
-    )
+    return Message.for_studio(studio_id).filter(external_id=external_id, sender_type__in=sender_types)
+
+
+def is_message_recorded(events: StudioEvents, external_id: str) -> bool:
+    return bool(list_recorded_messages(studio_id=events.studio_id, external_id=external_id))
 
 
 def clamp_sent_time(sent_at: datetime) -> datetime:
