@@ -38,7 +38,7 @@ def extract_instruction_topic(instruction: str) -> str:
 def answer_from_knowledge(studio: Studio, text: str) -> Decision:
     if len(text) > MAX_QUESTION_LENGTH:
         return UNKNOWN_ANSWER
-    match = match_catalogue(text, list_classes(studio_id=studio.id))
+    match = match_catalogue(text, list_classes(studio_id=studio.id), studio.name)
     candidates = search_learnings(studio.id, text)
     # A learning overrides the catalogue only if it asks the same thing, not if it merely names the class.
     if learning := match_learning(text, candidates, studio.name, is_strict=match is not None):

@@ -24,10 +24,17 @@ NEGATION_PATTERN = re.compile(
     r"\b(?:no|not|never|nor|without|against|cannot|(?:do|does|did|is|are|was|were|ca|wo|could|would"
     r"|should|have|has)nt)\b"
 )
-# A question about what happened, or about the customer's own account, has no general answer.
+# A question about what happened, the customer's own account or today's state has no general answer.
 STATUS_PATTERN = re.compile(
     r"\b(?:did|was|were|been|am i(?! allowed| able| supposed| required| too| old))\b"
     r"(?! (?:just )?(?:wondering|hoping|thinking|looking))"
+    r"|^(?:hi |hello |hey )?(?:is|are|has) (?:my|our) (?!.*\b(?:allowed|able|welcome|too|enough)\b)"
+    r"|\b(?:is|are) the (?!studio|gym|school).*\b(?:today|tonight|now)\b"
+)
+# "Do you have classes for kids?" asks for a class. "Do you have lockers for class?" does not.
+CLASS_INQUIRY_PATTERN = re.compile(
+    r"\b(?:you (?:have|offer|do|run)|there|any) (?:(?!(?:for|in|at|to|before|during|after) )\w+ ){0,3}"
+    r"(?:class|classes|lessons?|sessions?)\b"
 )
 BOOKING_WORDS = ("book", "buy", "purchase", "reserve", "register", "enrol", "enroll")
 BOOKING_PATTERN = re.compile(
@@ -68,6 +75,10 @@ def is_negated(text: str) -> bool:
 
 def is_status_question(text: str) -> bool:
     return STATUS_PATTERN.search(normalize_text(text)) is not None
+
+
+def is_class_inquiry(text: str) -> bool:
+    return CLASS_INQUIRY_PATTERN.search(normalize_text(text)) is not None
 
 
 def is_booking_request(text: str) -> bool:

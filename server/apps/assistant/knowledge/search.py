@@ -5,7 +5,13 @@ from django.db.models import ExpressionWrapper, F, FloatField, QuerySet
 
 from apps.assistant.knowledge.spelling import correct_spelling
 from apps.assistant.knowledge.terms import extract_terms, normalize_text, replace_phrases
-from apps.assistant.knowledge.vocabulary import FILLER_WORDS, GENERIC_WORDS, KNOWN_WORDS, SYNONYM_WORDS
+from apps.assistant.knowledge.vocabulary import (
+    FILLER_WORDS,
+    FORM_WORDS,
+    GENERIC_WORDS,
+    KNOWN_WORDS,
+    SYNONYM_WORDS,
+)
 from apps.assistant.models import MAX_QUESTION_LENGTH, Learning
 from apps.core.compiled_queries import compile_query
 from apps.payments.models import ClassOffer
@@ -17,9 +23,11 @@ def list_search_words(text: str) -> list[str]:
     """Return the words of `text` as typed and as corrected, and their synonyms."""
     corrected = correct_spelling(text, KNOWN_WORDS)
     [terms] = extract_terms([corrected])
-    synonyms = [word for term in terms - GENERIC_WORDS for word in SYNONYM_WORDS.get(term, [])]
+    synonyms = [word for term in terms - GENERIC_WORDS - FORM_WORDS for word in SYNONYM_WORDS.get(term, [])]
     return sorted(
-        {*normalize_text(text).split(), *replace_phrases(corrected).split(), *synonyms} - FILLER_WORDS
+        {*normalize_text(text).split(), *replace_phrases(corrected).split(), *synonyms}
+        - FILLER_WORDS
+        - FORM_WORDS
     )
 
 

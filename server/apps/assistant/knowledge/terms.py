@@ -13,6 +13,7 @@ from apps.assistant.knowledge import vocabulary
 Terms = frozenset[str]
 
 
+@lru_cache(maxsize=4096)
 def normalize_text(text: str) -> str:
     """Return the words of `text` in lower case, without accents, apostrophes or punctuation."""
     characters = unicodedata.normalize("NFKD", re.sub("['’`]", "", text.casefold()))
