@@ -1,13 +1,15 @@
 import { createContext, use, useEffect } from 'react';
 
-/** `{setIsDirty}` inside a sheet, and null outside. */
+import { DISCARD_CONFIRMATION } from './ConfirmProvider';
+
+/** `{setDiscardConfirmation}` inside a sheet, and null outside. */
 export const SheetContext = createContext(null);
 
-/** Call in a sheet's content: while `isDirty`, closing the sheet asks before it discards the input. */
-export function useSheetDiscardGuard(isDirty) {
-  const { setIsDirty } = use(SheetContext);
+/** Call in a sheet's content: while `isDirty`, closing the sheet asks the memoized `confirmation` first. */
+export function useSheetDiscardGuard(isDirty, confirmation = DISCARD_CONFIRMATION) {
+  const { setDiscardConfirmation } = use(SheetContext);
   useEffect(() => {
-    setIsDirty(isDirty);
-    return () => setIsDirty(false);
-  }, [isDirty, setIsDirty]);
+    setDiscardConfirmation(isDirty ? confirmation : null);
+    return () => setDiscardConfirmation(null);
+  }, [isDirty, confirmation, setDiscardConfirmation]);
 }

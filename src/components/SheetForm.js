@@ -11,7 +11,8 @@ import { useSheetDiscardGuard } from './SheetContext';
 /**
  * The fields of a react-hook-form `form` in a sheet, with its buttons. When `onSubmit(values)` rejects with an
  * ApiError, the input stays. `duplicateError` is the `{name, message}` of the field that must be unique,
- * and `errorMessages` replaces the default message of an error code.
+ * and `errorMessages` replaces the default message of an error code. `hasUnsavedContent` guards content
+ * outside the fields as if they were dirty, and `discardConfirmation` replaces the question.
  */
 export function SheetForm({
   form,
@@ -19,6 +20,8 @@ export function SheetForm({
   submitIcon,
   duplicateError,
   errorMessages,
+  hasUnsavedContent = false,
+  discardConfirmation = DISCARD_CONFIRMATION,
   onSubmit,
   onBack,
   onDelete,
@@ -27,7 +30,8 @@ export function SheetForm({
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
-  useSheetDiscardGuard(isDirty);
+  const isGuarded = isDirty || hasUnsavedContent;
+  useSheetDiscardGuard(isGuarded, discardConfirmation);
 
   async function submitValues(values) {
     try {
@@ -40,7 +44,7 @@ export function SheetForm({
   }
 
   async function goBack() {
-    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onBack();
+    if (!isGuarded || (await confirm(discardConfirmation))) onBack();
   }
 
   return (

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { SHEET_PADDING } from '../theme';
-import { DISCARD_CONFIRMATION, useConfirm } from './ConfirmProvider';
+import { useConfirm } from './ConfirmProvider';
 import { IconButton } from './IconButton';
 import { SheetContext } from './SheetContext';
 import { SheetFrame } from './SheetFrame';
@@ -27,8 +27,8 @@ export function SheetPanel({ isOpen, isActive, title, onClose, children }) {
   const confirm = useConfirm();
   const titleRef = useRef(null);
   const { scrollViewRef, contentRef, scrollToFocusedInput } = useFocusedInputScroll();
-  const [isDirty, setIsDirty] = useState(false);
-  const context = useMemo(() => ({ setIsDirty }), []);
+  const [discardConfirmation, setDiscardConfirmation] = useState(null);
+  const context = useMemo(() => ({ setDiscardConfirmation }), []);
   const isHidden = isOpen && !isActive;
 
   // Once `isOpen` is false, the caller may have opened another sheet, which `onClose` would close.
@@ -37,7 +37,7 @@ export function SheetPanel({ isOpen, isActive, title, onClose, children }) {
   }
 
   async function requestClose() {
-    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) closeSheet();
+    if (!discardConfirmation || (await confirm(discardConfirmation))) closeSheet();
   }
 
   function focusTitle(detentIndex) {
@@ -56,7 +56,7 @@ export function SheetPanel({ isOpen, isActive, title, onClose, children }) {
     >
       <SheetFrame
         isOpen={isOpen}
-        enablePanDownToClose={!isDirty}
+        enablePanDownToClose={!discardConfirmation}
         onBackdropPress={requestClose}
         onChange={focusTitle}
         onClose={closeSheet}

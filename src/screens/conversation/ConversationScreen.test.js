@@ -91,6 +91,14 @@ test('a text of 4,097 characters is refused with the limit, and the draft stays'
   expect(server.listRequests(SEND_ROUTE)).toEqual([]);
 });
 
+test('Send is disabled for a reply of only zero-width characters', async () => {
+  await renderConversation();
+
+  fireEvent.changeText(getComposer(), '\u200b \u200d');
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
 test('an emoji replaces the selected text, and the next one follows it', async () => {
   await renderConversation();
   fireEvent.changeText(getComposer(), 'Hi X Maya');

@@ -21,6 +21,7 @@ const confirmMessage = ({ data }) =>
 function createMediaService() {
   return {
     pickFile: jest.fn(async () => ({ ...PDF, uri: 'file:///cache/1.pdf' })),
+    convertPhoto: async () => ({ uri: 'file:///cache/1.jpg', width: 800, height: 600 }),
     getFileSize: async () => 240_000,
     storeAttachment: jest.fn(async () => {}),
     getAttachmentUri: async () => 'file:///outbox/1.pdf',
@@ -96,6 +97,28 @@ test('Back from the preview lists the sources again', async () => {
   await pressControl('button', 'Back');
 
   expect(await screen.findByRole('button', { name: 'Library' })).toBeOnTheScreen();
+});
+
+test.each(['Close', 'Back'])('%s asks before it discards a photo from the camera', async (label) => {
+  const { media } = await renderConversation();
+  media.pickFile.mockResolvedValue({ kind: 'image', uri: 'file:///camera/1.jpg' });
+  await chooseSource('Camera');
+
+  await pressControl('button', label);
+  expect(screen.getByText('Discard this photo?')).toBeOnTheScreen();
+  await pressControl('button', 'Keep editing');
+
+  expect(screen.getByRole('button', { name: 'Send photo' })).toBeOnTheScreen();
+});
+
+test('Close asks before it discards a caption', async () => {
+  await renderConversation();
+  await chooseSource('Document');
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'This week');
+
+  await pressControl('button', 'Close');
+
+  expect(screen.getByText('Discard this document?')).toBeOnTheScreen();
 });
 
 test('a voice note that fails during playback can be played again', async () => {

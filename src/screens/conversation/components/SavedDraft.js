@@ -9,6 +9,7 @@ import { useToast } from '../../../components/ToastProvider';
 import { selectDraftText } from '../../../store/drafts/selectors';
 import { appendDraftText, setDraftText } from '../../../store/drafts/thunks';
 import { createThemedStyles, radius } from '../../../theme';
+import { isBlank } from '../../../utils/textValidation';
 import { useCopyText } from '../hooks/useCopyText';
 
 /** The draft while the reply window is closed. It returns to the message box when the customer writes. */
@@ -18,7 +19,7 @@ export function SavedDraft({ conversationId }) {
   const showToast = useToast();
   const copyText = useCopyText();
   const text = useSelector((state) => selectDraftText(state, conversationId)).trim();
-  if (text === '') return null;
+  if (isBlank(text)) return null;
 
   function discardDraft() {
     dispatch(setDraftText(conversationId, ''));

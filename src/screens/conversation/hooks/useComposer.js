@@ -4,7 +4,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectDraftText } from '../../../store/drafts/selectors';
 import { sendMessage, setDraftText } from '../../../store/drafts/thunks';
 import { playActionHaptic } from '../../../utils/haptics';
-import { getLengthError, MAX_TEXT_LENGTH } from '../../../utils/textValidation';
+import { getLengthError, isBlank, MAX_TEXT_LENGTH } from '../../../utils/textValidation';
 import { useSendFailureToast } from './useSendFailureToast';
 import { useTypingReport } from './useTypingReport';
 
@@ -32,5 +32,5 @@ export function useComposer({ conversation, onWindowClosed }) {
     if (error?.code === 'window_closed') onWindowClosed();
   }
 
-  return { text, setText, sendText, lengthError, canSend: isOnline && body !== '' && !lengthError };
+  return { text, setText, sendText, lengthError, canSend: isOnline && !isBlank(body) && !lengthError };
 }

@@ -4,12 +4,13 @@ import { AttachmentForm } from './AttachmentForm';
 import { AttachmentSources } from './AttachmentSources';
 
 function AttachSteps({ conversation, onSent }) {
-  const { attachment, clearAttachment, ...picker } = useAttachmentPicker();
+  const { attachment, isFromCamera, clearAttachment, ...picker } = useAttachmentPicker();
   if (!attachment) return <AttachmentSources {...picker} />;
   return (
     <AttachmentForm
       conversation={conversation}
       attachment={attachment}
+      isFromCamera={isFromCamera}
       onSent={onSent}
       onBack={clearAttachment}
     />
