@@ -720,14 +720,26 @@ paths:
   /conversations/{id}/notes:
     get:
       operationId: listNotes
-      description: Every note of the conversation, newest first.
+      description: The conversation's notes, newest first.
       parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
       - in: path
         name: id
         schema:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
       tags:
       - conversations
       security:

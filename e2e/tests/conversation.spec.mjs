@@ -97,6 +97,18 @@ test('an older page and a new message both keep the scroll position', async ({ p
   await expect(getButton(page, /Jump to latest/)).toBeHidden();
 });
 
+test('one tap reaches the first unread message, past the first page', async ({ page }) => {
+  const { studio, customer } = await createCatalogueStudio();
+  for (let number = 1; number <= 55; number += 1) await customer.sendMessage(`Question ${number}.`);
+  await openConversationAs(page, studio.agent, customer);
+
+  await getButton(page, '55 new messages').click();
+
+  await expect(page.getByTestId('timeline').getByText('55 new messages')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Question 1.')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, '55 new messages')).toBeHidden();
+});
+
 test('a note is live for a teammate, readable offline, and deletable by its author only', async ({
   page,
   context,

@@ -6,7 +6,7 @@ from rest_framework.response import Response
 
 from apps.accounts.access import MemberView
 from apps.conversations.queries import get_conversation
-from apps.core.pagination import serialize_list
+from apps.core.pagination import PageQuerySerializer, serialize_page
 from apps.core.schema import build_page_serializer
 from apps.core.serializers import validate_input
 from apps.notes.serializers import CreateNoteSerializer, NoteSerializer
@@ -14,11 +14,16 @@ from apps.notes.services import create_note, delete_note
 
 
 class NoteListView(MemberView):
-    @extend_schema(operation_id="listNotes", responses=build_page_serializer(NoteSerializer))
+    @extend_schema(
+        operation_id="listNotes",
+        parameters=[PageQuerySerializer],
+        responses=build_page_serializer(NoteSerializer),
+    )
     def get(self, request: Request, id: UUID) -> Response:
-        """Every note of the conversation, newest first."""
-        notes = get_conversation(self.studio_id, id).notes.order_by("-created_at", "-id")
-        return Response(serialize_list(NoteSerializer, notes))
+        """The conversation's notes, newest first."""
+        query = validate_input(PageQuerySerializer, request.query_params)
+        notes = get_conversation(self.studio_id, id).notes
+        return Response(serialize_page(NoteSerializer, notes, sort_fields=("created_at", "id"), **query))
 
     @extend_schema(operation_id="createNote", request=CreateNoteSerializer, responses={201: NoteSerializer})
     def post(self, request: Request, id: UUID) -> Response:

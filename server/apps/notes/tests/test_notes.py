@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from apps.notes.models import Note
 from testing.factories import create_conversation
 
 NOTE = {"body": "Lower back injury"}
@@ -29,6 +30,18 @@ def test_note_is_not_a_message_and_is_not_sent(agent_api, conversation, path, ta
     agent_api.post(path, NOTE)
 
     assert (conversation.messages.count(), task_queue) == (1, [])
+
+
+def test_pages_list_each_note_once_and_newest_first(agent_api, path):
+    for number in range(3):
+        agent_api.post(path, {"body": f"Note {number}"})
+    created_ids = [str(note.id) for note in Note.objects.order_by("-created_at", "-id")]
+
+    first_page = agent_api.get(f"{path}?limit=2").json()
+    last_page = agent_api.get(f"{path}?limit=2&cursor={first_page['nextCursor']}").json()
+
+    assert [note["id"] for note in first_page["results"] + last_page["results"]] == created_ids
+    assert (len(first_page["results"]), last_page["nextCursor"]) == (2, None)
 
 
 def test_repeated_id_creates_one_note(agent_api, path):

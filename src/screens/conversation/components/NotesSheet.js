@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useDeleteNoteMutation } from '../../../api/notesApi';
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { QueryContent } from '../../../components/QueryContent';
 import { Sheet } from '../../../components/Sheet';
 import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
+import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { selectMemberId } from '../../../store/session/selectors';
@@ -53,6 +55,27 @@ function ListedNote({ note }) {
   return <NoteCard note={note} detail={`${day}, ${formatTime(note.createdAt)}`} accessory={deleteButton} />;
 }
 
+function EarlierNotesButton({ query }) {
+  const isOnline = useIsOnline();
+  const showError = useErrorToast();
+
+  async function fetchEarlierNotes() {
+    const { error } = await query.fetchNextPage();
+    if (error) showError(error, { onRetry: fetchEarlierNotes });
+  }
+
+  return (
+    <Button
+      label="Show earlier notes"
+      variant="text"
+      size="small"
+      isLoading={query.isFetching}
+      disabled={!isOnline}
+      onPress={fetchEarlierNotes}
+    />
+  );
+}
+
 export function NotesSheet({ isOpen, conversation, onClose }) {
   const { query, notes } = useNotes(conversation.id);
   return (
@@ -62,6 +85,7 @@ export function NotesSheet({ isOpen, conversation, onClose }) {
         <QueryContent query={query} items={notes} subject="notes" emptyState={EMPTY_STATE}>
           {(listedNotes) => listedNotes.map((note) => <ListedNote key={note.id} note={note} />)}
         </QueryContent>
+        {query.hasNextPage && <EarlierNotesButton query={query} />}
       </View>
     </Sheet>
   );

@@ -1,17 +1,16 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useCallback } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
-import { CountBadge } from '../../../components/CountBadge';
-import { IconButton } from '../../../components/IconButton';
 import { PagingFooter } from '../../../components/PagingFooter';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectTimeline } from '../../../store/messages/selectors';
 import { olderPageRequested } from '../../../store/messages/slice';
-import { createThemedStyles } from '../../../theme';
 import { useMarkRead } from '../hooks/useMarkRead';
 import { useTimelineItems } from '../hooks/useTimelineItems';
 import { useTimelineScroll } from '../hooks/useTimelineScroll';
+import { useUnreadJump } from '../hooks/useUnreadJump';
+import { JumpToLatestButton, JumpToUnreadButton } from './JumpButtons';
 import { MessageBubble } from './MessageBubble';
 import { DaySeparator, UnreadDivider } from './TimelineMarkers';
 import { TimelineNote } from './TimelineNote';
@@ -22,31 +21,28 @@ function selectPaging(state, conversationId) {
   return { hasMore: Boolean(timeline?.nextCursor), hasFailed: Boolean(timeline?.hasOlderPageFailed) };
 }
 
-function JumpToLatestButton({ count, onPress }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.jump}>
-      <IconButton
-        label={count ? `Jump to latest, ${count} new` : 'Jump to latest'}
-        icon={ChevronDown}
-        onPress={onPress}
-        style={styles.jumpButton}
-      />
-      <CountBadge count={count} style={styles.jumpCount} />
-    </View>
-  );
-}
-
 export function Timeline({ conversation, openSheet }) {
-  const styles = useStyles();
   const dispatch = useDispatch();
+  const isOnline = useIsOnline();
   const conversationId = conversation.id;
-  const { listRef, items, isScrolledUp, deferredCount, handleScroll, scrollToLatest } = useTimelineScroll(
-    useTimelineItems(conversation),
-  );
+  const { items: liveItems, unreadCount } = useTimelineItems(conversation);
+  const { listRef, items, isScrolledUp, deferredCount, handleScroll, scrollToLatest } =
+    useTimelineScroll(liveItems);
   useMarkRead(conversationId, { hasDeferredMessages: deferredCount > 0 });
   const paging = useSelector((state) => selectPaging(state, conversationId), shallowEqual);
   const loadOlderPage = () => dispatch(olderPageRequested({ conversationId }));
+  const unreadJump = useUnreadJump({
+    listRef,
+    items,
+    unreadCount,
+    hasOlderPage: paging.hasMore,
+    canLoadOlderPage: paging.hasMore && !paging.hasFailed && isOnline,
+  });
+
+  function jumpToLatest() {
+    unreadJump.stopJump();
+    scrollToLatest();
+  }
 
   const renderItem = useCallback(
     ({ item }) => {
@@ -86,20 +82,18 @@ export function Timeline({ conversation, openSheet }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListFooterComponent={<PagingFooter {...paging} onRetry={loadOlderPage} />}
+        {...unreadJump.listProps}
       />
-      {isScrolledUp && <JumpToLatestButton count={deferredCount} onPress={scrollToLatest} />}
+      {unreadJump.isOffered && (
+        <JumpToUnreadButton
+          count={unreadCount}
+          isJumping={unreadJump.isJumping}
+          onPress={unreadJump.startJump}
+        />
+      )}
+      {isScrolledUp && <JumpToLatestButton count={deferredCount} onPress={jumpToLatest} />}
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  content: { paddingHorizontal: 12, paddingVertical: 12 },
-  jump: { position: 'absolute', right: 12, bottom: 12 },
-  jumpButton: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    boxShadow: `0 2px 8px ${colors.shadow}`,
-  },
-  jumpCount: { position: 'absolute', top: -8, right: -4, pointerEvents: 'none' },
-}));
+const styles = StyleSheet.create({ content: { padding: 12 } });

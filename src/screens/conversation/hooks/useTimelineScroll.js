@@ -5,11 +5,12 @@ import { selectMemberId } from '../../../store/session/selectors';
 
 const BOTTOM_THRESHOLD = 80;
 
-/** Defers each item that is not in `renderedKeys`, unless it belongs to an older page. */
+/** Defers each item that is not in `renderedKeys`, unless it belongs to an older page or is the unread divider. */
 function deferNewItems(liveItems, renderedKeys) {
   if (!renderedKeys) return { items: liveItems, deferredCount: 0 };
   const oldestIndex = liveItems.findLastIndex(({ key }) => renderedKeys.has(key));
-  const isDeferred = ({ key }, index) => index < oldestIndex && !renderedKeys.has(key);
+  const isDeferred = ({ key, type }, index) =>
+    index < oldestIndex && type !== 'unread' && !renderedKeys.has(key);
   return {
     items: liveItems.filter((item, index) => !isDeferred(item, index)),
     deferredCount: liveItems.filter(isDeferred).filter(({ type }) => type === 'message').length,
