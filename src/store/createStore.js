@@ -8,6 +8,7 @@ import { createRealtime } from '../realtime/realtime';
 import { addCacheListeners } from './cache/listeners';
 import { addConversationListeners } from './conversations/listeners';
 import { foregroundChanged, networkChanged } from './device/slice';
+import { addDraftListeners } from './drafts/listeners';
 import { createRootReducer } from './rootReducer';
 import { sessionExpired } from './session/actions';
 import { addSessionListeners } from './session/listeners';
@@ -35,6 +36,7 @@ export function createStore(services) {
   addSessionListeners(listeners.startListening);
   addConversationListeners(listeners.startListening);
   addCacheListeners(listeners.startListening);
+  addDraftListeners(listeners.startListening);
   addQueryRetryListeners(listeners.startListening);
   addTypingListeners(listeners.startListening);
   addUploadListeners(listeners.startListening);

@@ -1,20 +1,12 @@
-import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 
-import { conversationNotFound } from '../conversations/slice';
+import { canDeleteConversations, listDeletedIds } from '../conversations/deletions';
 import { MAX_TIMELINE_COUNT, timelineOpened } from '../messages/slice';
-import { eventsReceived, resyncCompleted } from '../sync/actions';
 
 /** Payload: `{inboxRows?, entries}`, where `entries` maps conversation ids to `{conversation?, messages?}`. */
 export const cacheUpdated = createAction('cache/updated');
 /** Payload: `{conversationId, notes}`. */
 export const notesCached = createAction('cache/notesCached');
-
-function listDeletedIds(action) {
-  if (conversationNotFound.match(action)) return [action.payload];
-  return action.payload.conversations.filter(({ isDeleted }) => isDeleted).map(({ id }) => id);
-}
-
-const canDeleteConversations = isAnyOf(conversationNotFound, eventsReceived, resyncCompleted);
 
 /** The inbox's first page. */
 export const cachedInboxSlice = createSlice({

@@ -21,6 +21,16 @@ export function appendDraftText(conversationId, text) {
     dispatch(setDraftText(conversationId, joinWithDraft(getState(), conversationId, text)));
 }
 
+/** Deletes the conversation's draft and unsent messages, which aborts their uploads and deletes their files. */
+export function discardDrafts(conversationId) {
+  return (dispatch, getState) => {
+    dispatch(setDraftText(conversationId, ''));
+    for (const message of Object.values(selectUnsentMessagesById(getState()))) {
+      if (message.conversationId === conversationId) dispatch(unsentMessageRemoved(message.id));
+    }
+  };
+}
+
 function buildUnsentMessage(state, id, conversationId, content) {
   return {
     id,
