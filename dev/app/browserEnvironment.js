@@ -14,7 +14,16 @@ function undoClippedScroll({ target }) {
   if (target.scrollTop > 0 && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
 }
 
+// The bottom sheet's browser build looks up each text input as a scroll view, warns, and then uses the input.
+function suppressSheetInputWarning() {
+  const { warn } = console;
+  console.warn = (...values) => {
+    if (values[0] !== 'could not find scrollable ref!') warn(...values);
+  };
+}
+
 export function prepareBrowser() {
+  suppressSheetInputWarning();
   document.addEventListener('scroll', undoClippedScroll, { capture: true });
   // react-native-web cannot move a screen reader's focus.
   AccessibilityInfo.sendAccessibilityEvent = () => {};
