@@ -66,6 +66,11 @@ defineScreenshots('conversation', async ({ page, themeName, capture }) => {
   await capture('conversation-slash-typing');
   await getComposer(page).fill('Thursday at 18:00 works, and I have kept the reformer by the door for you ');
   await getButton(page, 'Emoji').click();
+  await getButton(page, 'Search emoji').click();
+  await page.getByRole('searchbox', { name: 'Search emoji' }).fill('heart');
+  await getButton(page, 'sparkling heart').click();
+  await capture('conversation-emoji-search');
+  await getButton(page, 'All emoji').click();
   await capture('conversation-emoji');
   await getComposer(page).fill('word '.repeat(830));
   await capture('conversation-too-long');
@@ -117,6 +122,37 @@ defineScreenshots('conversation', async ({ page, themeName, capture }) => {
   failRequests();
   await getButton(page, 'Retry').waitFor();
   await capture('conversation-error');
+});
+
+defineScreenshots('unread messages', async ({ page, themeName, capture }) => {
+  const studio = await createStudio({ isAssistantEnabled: false });
+  const customer = studio.createCustomer();
+  const guests = [
+    'Ana',
+    'Bea',
+    'Caio',
+    'Dora',
+    'Eli',
+    'Filipa',
+    'Gil',
+    'Hugo',
+    'Inês',
+    'Joana',
+    'Kai',
+    'Lia',
+  ];
+  await customer.sendMessage(
+    'Hi! Could I book a private class for my team on Friday? This is who is coming:',
+  );
+  for (const guest of guests)
+    await customer.sendMessage(`${guest} is new to Pilates,\nand needs to borrow a mat`);
+  await openInbox(page, studio.admin, { themeName });
+  await openConversation(page, customer.name);
+  await getButton(page, '13 new messages').waitFor();
+  await capture('conversation-unread');
+  await getButton(page, '13 new messages').click();
+  await getButton(page, '13 new messages').waitFor({ state: 'detached' });
+  await capture('conversation-unread-divider');
 });
 
 defineScreenshots('saved draft', async ({ page, themeName, capture }) => {

@@ -33,6 +33,9 @@ defineScreenshots('media sending', async ({ page, themeName, capture }) => {
     .getByRole('textbox', { name: 'Caption' })
     .fill('This is the upstairs room, where Foundations runs');
   await capture('attach-preview');
+  await getButton(sheet, 'Close').click();
+  await capture('attach-discard');
+  await getButton(page, 'Keep editing').click();
   await getButton(sheet, 'Send photo').click();
   await getButton(page, 'Open photo').waitFor();
   await holdUploads(page);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { advanceTime, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
 import { buildConversation, buildMessage, buildPage } from '../../testing/samples';
@@ -109,6 +109,30 @@ test('an emoji replaces the selected text, and the next one follows it', async (
   await pressControl('button', 'winking face');
 
   expect(getComposer()).toHaveDisplayValue('Hi 😀😉 Maya');
+});
+
+test('Backspace in the emoji panel deletes the emoji before the cursor', async () => {
+  await renderConversation();
+  fireEvent.changeText(getComposer(), 'Hi 😀 Maya');
+  fireEvent(getComposer(), 'selectionChange', { nativeEvent: { selection: { start: 5, end: 5 } } });
+
+  await pressControl('button', 'Emoji');
+  await pressControl('button', 'Backspace');
+
+  expect(getComposer()).toHaveDisplayValue('Hi  Maya');
+});
+
+test('an emoji from the search is inserted, and is then listed as recent', async () => {
+  await renderConversation();
+  await pressControl('button', 'Emoji');
+  await pressControl('button', 'Search emoji');
+
+  fireEvent.changeText(screen.getByPlaceholderText('Search emoji'), 'thumb');
+  await pressControl('button', 'thumbs up');
+  await pressControl('button', 'All emoji');
+
+  expect(getComposer()).toHaveDisplayValue('👍');
+  expect(within(screen.getByTestId('recent-emojis')).getByText('👍')).toBeOnTheScreen();
 });
 
 test('a message that arrives while the list is scrolled up is unread until it is shown', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { navigateTo, pressControl, renderApp } from '../../testing/renderApp';
+import { advanceTime, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
 import { buildConversation, buildMessage } from '../../testing/samples';
 
 const SEND_ROUTE = 'POST /conversations/conversation-1/messages';
@@ -115,6 +115,7 @@ test('Close asks before it discards a caption', async () => {
   await renderConversation();
   await chooseSource('Document');
   fireEvent.changeText(screen.getByLabelText('Caption'), 'This week');
+  await advanceTime();
 
   await pressControl('button', 'Close');
 

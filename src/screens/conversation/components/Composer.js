@@ -24,12 +24,16 @@ export function Composer({ conversation, openSheet }) {
     conversation,
     onWindowClosed: () => openSheet('templates'),
   });
-  const { insertText, replaceText, inputProps } = useCursor(text, setText);
+  const { insertText, deleteBackward, replaceText, inputProps } = useCursor(text, setText);
   const emojiPanel = useEmojiPanel(inputRef);
 
   return (
     <>
-      <ComposerTools text={text} onChangeText={replaceText} openSheet={openSheet} />
+      {emojiPanel.isSearching ? (
+        <View style={styles.spacer} />
+      ) : (
+        <ComposerTools text={text} onChangeText={replaceText} openSheet={openSheet} />
+      )}
       <InlineError message={lengthError} style={styles.error} />
       <View style={styles.line}>
         <IconButton
@@ -62,12 +66,15 @@ export function Composer({ conversation, openSheet }) {
         </View>
         <IconButton label="Send" icon={ArrowUp} variant="primary" disabled={!canSend} onPress={sendText} />
       </View>
-      {emojiPanel.isOpen && <EmojiPanel onChoose={insertText} />}
+      {emojiPanel.isOpen && (
+        <EmojiPanel panel={emojiPanel} onInsert={insertText} onBackspace={deleteBackward} />
+      )}
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  spacer: { height: 8 },
   error: { paddingHorizontal: 12, paddingBottom: 8 },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingHorizontal: 12 },
   frame: {

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { removeLastGrapheme } from '../emojis';
+
 /**
  * Edits the `text` of an input together with its cursor. Spread `inputProps` on the input.
  * `selection` is controlled only until the next edit or move: Android's keyboard conflicts with a controlled one.
@@ -14,10 +16,20 @@ export function useCursor(text, setText) {
     setText(newText);
   }
 
-  function insertText(insertedText) {
+  function splitAtSelection() {
     const { start, end } = rangeRef.current ?? { start: text.length, end: text.length };
-    const head = text.slice(0, start) + insertedText;
-    replaceText(head + text.slice(end), head.length);
+    return { head: text.slice(0, start), selectedText: text.slice(start, end), tail: text.slice(end) };
+  }
+
+  function insertText(insertedText) {
+    const { head, tail } = splitAtSelection();
+    replaceText(head + insertedText + tail, head.length + insertedText.length);
+  }
+
+  function deleteBackward() {
+    const { head, selectedText, tail } = splitAtSelection();
+    const newHead = selectedText ? head : removeLastGrapheme(head);
+    replaceText(newHead + tail, newHead.length);
   }
 
   function onChangeText(newText) {
@@ -30,5 +42,10 @@ export function useCursor(text, setText) {
     setSelection(undefined);
   }
 
-  return { insertText, replaceText, inputProps: { value: text, selection, onChangeText, onSelectionChange } };
+  return {
+    insertText,
+    deleteBackward,
+    replaceText,
+    inputProps: { value: text, selection, onChangeText, onSelectionChange },
+  };
 }

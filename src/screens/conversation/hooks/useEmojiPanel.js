@@ -8,16 +8,26 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 export function useEmojiPanel(inputRef) {
   const isOnline = useIsOnline();
   const isScreenFocused = useIsFocused();
-  const [isRequested, setIsRequested] = useState(false);
-  const isOpen = isRequested && isOnline;
-  const closePanel = () => setIsRequested(false);
-  useBackButton(isOpen && isScreenFocused, closePanel);
+  // 'closed', 'categories' or 'search'.
+  const [view, setView] = useState('closed');
+  const isOpen = view !== 'closed' && isOnline;
+  const isSearching = isOpen && view === 'search';
+  const closePanel = () => setView('closed');
+  const showCategories = () => setView('categories');
+  useBackButton(isOpen && isScreenFocused, isSearching ? showCategories : closePanel);
 
   function togglePanel() {
-    setIsRequested(!isOpen);
+    setView(isOpen ? 'closed' : 'categories');
     if (isOpen) inputRef.current.focus();
     else inputRef.current.blur();
   }
 
-  return { isOpen, togglePanel, closePanel };
+  return {
+    isOpen,
+    isSearching,
+    togglePanel,
+    closePanel,
+    showCategories,
+    showSearch: () => setView('search'),
+  };
 }
