@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { advanceTime, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
+import { advanceTime, getCurrentRoute, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
 import { buildConversation, buildMessage, buildPage } from '../../testing/samples';
 import { buildHttpError } from '../../testing/stubServer';
 
@@ -89,6 +89,14 @@ test('a text of 4,097 characters is refused with the limit, and the draft stays'
   expect(screen.getByText('The limit is 4,096 characters. Remove 1.')).toBeOnTheScreen();
   expect(getComposer()).toHaveDisplayValue('a'.repeat(4097));
   expect(server.listRequests(SEND_ROUTE)).toEqual([]);
+});
+
+test('the avatar opens the contact', async () => {
+  await renderConversation();
+
+  await pressControl('button', 'Open contact');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Contact', params: { contactId: 'contact-1' } });
 });
 
 test('Send is disabled for a reply of only zero-width characters', async () => {

@@ -52,7 +52,7 @@ export function Composer({ conversation, openSheet }) {
             readOnly={!isOnline}
             aria-disabled={!isOnline}
             onFocus={emojiPanel.closePanel}
-            style={[styles.input, !isOnline && styles.disabled]}
+            style={[styles.input, emojiPanel.isSearching && styles.shortInput, !isOnline && styles.disabled]}
             {...inputProps}
           />
           <IconButton
@@ -89,5 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   disabled: { opacity: DISABLED_OPACITY },
   input: { maxHeight: 132, paddingLeft: 14, paddingTop: 10, paddingBottom: 10 },
+  // Leaves room for the emoji search and its keyboard.
+  shortInput: { maxHeight: 64 },
   emoji: { alignSelf: 'flex-end', marginVertical: -1 },
 }));

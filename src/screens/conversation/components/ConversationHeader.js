@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { View } from 'react-native';
@@ -20,6 +21,7 @@ import { formatWindowTimeLeft } from '../../../utils/replyWindow';
 import { AssistantStatusChip } from '../../assistant/components/AssistantStatusChip';
 import { useTriageActions } from '../../triage/hooks/useTriageActions';
 
+const AVATAR_SIZE = 40;
 const LINK_HIT_SLOP = { top: 14, bottom: 14, left: 8, right: 16 };
 
 function AssigneeLine({ conversation }) {
@@ -59,6 +61,7 @@ function AssigneeLine({ conversation }) {
 
 export function ConversationHeader({ conversation, openSheet }) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const timeLeft = useServerTime((now) => formatWindowTimeLeft(conversation, now));
 
@@ -66,7 +69,13 @@ export function ConversationHeader({ conversation, openSheet }) {
     <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
       <View style={styles.titleLine}>
         <BackButton />
-        <Avatar name={conversation.contactName} size={40} />
+        <Touchable
+          label="Open contact"
+          onPress={() => navigation.navigate('Contact', { contactId: conversation.contactId }, { pop: true })}
+          style={styles.avatar}
+        >
+          <Avatar name={conversation.contactName} size={AVATAR_SIZE} />
+        </Touchable>
         <View style={styles.titles}>
           <Text
             role="heading"
@@ -99,7 +108,8 @@ export function ConversationHeader({ conversation, openSheet }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
   titleLine: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2 },
-  titles: { flex: 1, marginLeft: 10 },
+  avatar: { padding: (MIN_TARGET_SIZE - AVATAR_SIZE) / 2 },
+  titles: { flex: 1, marginLeft: 6 },
   assignee: { flexDirection: 'row', gap: 4 },
   statusLine: {
     minHeight: MIN_TARGET_SIZE,

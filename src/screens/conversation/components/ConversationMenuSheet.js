@@ -9,18 +9,39 @@ import Pin from 'lucide-react-native/icons/pin';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import TagIcon from 'lucide-react-native/icons/tag';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
+import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useMemberLabel } from '../../../hooks/useMemberLabel';
+import { selectTagsById } from '../../../store/directory/selectors';
 import { getContactTitle } from '../../../utils/names';
 import { useTriageActions } from '../../triage/hooks/useTriageActions';
+
+/** `value` is the current state of what the row edits. */
+function MenuRow({ value, ...props }) {
+  const trailing = Boolean(value) && (
+    <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.value}>
+      {value}
+    </Text>
+  );
+  return <SheetRow accessibilityHint={value} trailing={trailing} {...props} />;
+}
 
 export function ConversationMenuSheet({ isOpen, conversation, openSheet, onClose }) {
   const navigation = useNavigation();
   const triage = useTriageActions();
   const isOnline = useIsOnline();
-  const { pinned, archived, needsAttention, contactId } = conversation;
+  const { pinned, archived, needsAttention, contactId, assigneeId, tagIds } = conversation;
+  const assigneeLabel = useMemberLabel(assigneeId) ?? 'Nobody';
+  const tagsById = useSelector(selectTagsById);
+  const tagNames = tagIds
+    .flatMap((id) => tagsById[id]?.name ?? [])
+    .sort()
+    .join(', ');
 
   function createClosingHandler(action) {
     return () => {
@@ -47,8 +68,8 @@ export function ConversationMenuSheet({ isOpen, conversation, openSheet, onClose
       tone: 'success',
       onPress: createClosingHandler(() => triage.markHandled([conversation])),
     },
-    { label: 'Assign', icon: UserRoundPlus, onPress: () => openSheet('assign') },
-    { label: 'Tags', icon: TagIcon, onPress: () => openSheet('tags') },
+    { label: 'Assign', value: assigneeLabel, icon: UserRoundPlus, onPress: () => openSheet('assign') },
+    { label: 'Tags', value: tagNames, icon: TagIcon, onPress: () => openSheet('tags') },
     { label: 'Notes', icon: StickyNote, tone: 'note', disabled: false, onPress: () => openSheet('notes') },
     { label: 'Pause assistant', icon: Pause, tone: 'assistant', onPress: () => openSheet('pauseAssistant') },
     { label: 'Teach assistant', icon: Lightbulb, tone: 'assistant', onPress: () => openSheet('teach') },
@@ -80,8 +101,10 @@ export function ConversationMenuSheet({ isOpen, conversation, openSheet, onClose
   return (
     <Sheet isOpen={isOpen} title={getContactTitle(conversation)} onClose={onClose}>
       {items.map((item) => (
-        <SheetRow key={item.label} disabled={!isOnline} {...item} />
+        <MenuRow key={item.label} disabled={!isOnline} {...item} />
       ))}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ value: { maxWidth: '50%' } });

@@ -1,11 +1,29 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { View } from 'react-native';
 
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
+import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { createThemedStyles, radius } from '../../../theme';
+import { formatTime } from '../../../utils/dates';
 import { useCopyText } from '../hooks/useCopyText';
+
+function MessageExcerpt({ message }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.excerpt}>
+      <Text variant="secondary" numberOfLines={3}>
+        {message.body}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {formatTime(message.createdAt)}
+      </Text>
+    </View>
+  );
+}
 
 export function MessageActionsSheet({ isOpen, message, openSheet, onClose }) {
   const copyText = useCopyText();
@@ -18,6 +36,7 @@ export function MessageActionsSheet({ isOpen, message, openSheet, onClose }) {
 
   return (
     <Sheet isOpen={isOpen} title="Message" onClose={onClose}>
+      <MessageExcerpt message={message} />
       {message.senderType === 'assistant' && (
         <SheetRow
           label="Correct answer"
@@ -40,3 +59,13 @@ export function MessageActionsSheet({ isOpen, message, openSheet, onClose }) {
     </Sheet>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  excerpt: {
+    gap: 2,
+    marginBottom: 8,
+    padding: 12,
+    borderRadius: radius.input,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

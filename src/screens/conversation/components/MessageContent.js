@@ -1,4 +1,8 @@
+import ContactRound from 'lucide-react-native/icons/contact-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareDashed from 'lucide-react-native/icons/message-square-dashed';
+import SmilePlus from 'lucide-react-native/icons/smile-plus';
+import Sticker from 'lucide-react-native/icons/sticker';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
@@ -8,21 +12,21 @@ import { MediaMessageContent } from '../../media/components/MediaMessageContent'
 import { PaymentMessageCard } from '../../payments/components/PaymentMessageCard';
 
 export const MEDIA_KINDS = ['image', 'video', 'audio', 'document'];
-const UNSUPPORTED_LABELS = {
-  sticker: 'Sticker',
-  location: 'Location',
-  contact: 'Contact card',
-  contacts: 'Contact card',
-  reaction: 'Reaction',
-};
+const CONTACT_CARD = { label: 'Contact card', icon: ContactRound };
+const UNKNOWN_KIND = { label: 'This message', icon: MessageSquareDashed };
+const UNSUPPORTED_KINDS = new Map([
+  ['sticker', { label: 'Sticker', icon: Sticker }],
+  ['location', { label: 'Location', icon: MapPin }],
+  ['contact', CONTACT_CARD],
+  ['contacts', CONTACT_CARD],
+  ['reaction', { label: 'Reaction', icon: SmilePlus }],
+]);
 
 function UnsupportedNotice({ originalKind }) {
-  const label = Object.hasOwn(UNSUPPORTED_LABELS, originalKind)
-    ? UNSUPPORTED_LABELS[originalKind]
-    : 'This message';
+  const { label, icon } = UNSUPPORTED_KINDS.get(originalKind) ?? UNKNOWN_KIND;
   return (
     <View style={styles.notice}>
-      <Icon icon={MessageSquareDashed} size={16} color="textMuted" />
+      <Icon icon={icon} size={16} color="textMuted" />
       <Text
         variant="secondary"
         color="textMuted"

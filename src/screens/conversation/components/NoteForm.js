@@ -24,6 +24,7 @@ export function NoteForm({ conversationId, onSaved }) {
         control={form.control}
         name="body"
         label="New note"
+        placeholder="Prefers morning classes"
         hint="The customer and the assistant never see notes."
         multiline
         rules={BODY_RULES}
