@@ -6,6 +6,7 @@ const MARK_PATTERN = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
 // Characters that Unicode decomposition does not reduce to what people type for them.
 const REPLACEMENTS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ', '’': "'" };
 const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+const TEL_SCHEME_PATTERN = /^tel:/;
 const PHONE_PUNCTUATION_PATTERN = /[\s+()./\u2010-\u2015\u200e\u200f\u202a-\u202e-]/g;
 
 /** Lower case without accents. */
@@ -21,7 +22,10 @@ export function foldText(text) {
 
 /** The digit strings to look for: as typed, and without a trunk or international prefix of zeros. */
 function listDigitVariants(text) {
-  const compactText = text.replace(/\(0\)/, '').replace(PHONE_PUNCTUATION_PATTERN, '');
+  const compactText = text
+    .replace(TEL_SCHEME_PATTERN, '')
+    .replace(/\(0\)/, '')
+    .replace(PHONE_PUNCTUATION_PATTERN, '');
   const digits = parseDigits(compactText);
   if (digits.length !== compactText.length) return [];
   return [...new Set([digits, digits.replace(/^0{1,2}(?=\d{3})/, '')])].filter(Boolean);

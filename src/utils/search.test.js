@@ -16,12 +16,18 @@ test.each([
   expect(isMatch(input, name)).toBe(true);
 });
 
-test.each(['900 123', '(7700) 900-123', '+44 7700', '0044 7700', '07700 900123', '+44 (0)7700', '٩٠٠١٢٣'])(
-  'the query %j matches +447700900123',
-  (input) => {
-    expect(isMatch(input, 'Maya')).toBe(true);
-  },
-);
+test.each([
+  '900 123',
+  '(7700) 900-123',
+  '+44 7700',
+  '0044 7700',
+  '07700 900123',
+  '+44 (0)7700',
+  '٩٠٠١٢٣',
+  'Tel:+447700900123',
+])('the query %j matches +447700900123', (input) => {
+  expect(isMatch(input, 'Maya')).toBe(true);
+});
 
 test.each(['room 7', '.*', '(', '555'])('the query %j matches neither the name nor the number', (input) => {
   expect(isMatch(input, 'Maya')).toBe(false);

@@ -1,4 +1,5 @@
 import re
+from urllib.parse import unquote
 
 import phonenumbers
 from babel.core import get_global
@@ -13,6 +14,7 @@ EQUIVALENT_FORMS = [
 ]
 # Digits of any script, separators, and the direction marks that come with a number copied from a phone.
 TYPED_PHONE_PATTERN = re.compile(r"[\d\s+\uff0b()./\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069-]+")
+TEL_SCHEME_PATTERN = re.compile(r"tel:", re.IGNORECASE)
 
 
 def normalize_international_phone(text: str) -> str:
@@ -52,8 +54,15 @@ def parse_complete_number(text: str, region: str | None) -> phonenumbers.PhoneNu
     return number if result == phonenumbers.ValidationResult.IS_POSSIBLE else None
 
 
+def strip_tel_scheme(text: str) -> str:
+    """Return the number of a copied link such as "tel:%2B351-912-345-678", or else `text` unchanged."""
+    scheme = TEL_SCHEME_PATTERN.match(text)
+    return unquote(text[scheme.end() :]) if scheme else text
+
+
 def parse_typed_phone(text: str, *, timezone_name: str) -> str:
     """Return the E.164 form of a number that staff typed. A national number is in the time zone's country."""
+    text = strip_tel_scheme(text)
     if TYPED_PHONE_PATTERN.fullmatch(text):
         digits = phonenumbers.normalize_digits_only(text)
         has_plus = "+" in text or "\uff0b" in text
@@ -71,6 +80,7 @@ def parse_typed_phone(text: str, *, timezone_name: str) -> str:
 
 def list_digit_variants(text: str) -> list[str]:
     """Return the digits to search for, with and without leading zeros; none unless `text` is a number."""
+    text = strip_tel_scheme(text)
     if not TYPED_PHONE_PATTERN.fullmatch(text):
         return []
     digits = phonenumbers.normalize_digits_only(text.replace("(0)", ""))

@@ -17,6 +17,10 @@ from apps.core.errors import ApiError
         ("07700 900123", "Europe/London", "+447700900123"),
         ("(212) 555-0123", "US/Eastern", "+12125550123"),
         ("+351912345678", "UTC", "+351912345678"),
+        ("tel:+351-912-345-678", "UTC", "+351912345678"),
+        ("tel://912345678", "Europe/Lisbon", "+351912345678"),
+        ("Tel: 912 345 678", "Europe/Lisbon", "+351912345678"),
+        ("tel:%2B44%207700%20900123", "Europe/Lisbon", "+447700900123"),
     ],
 )
 def test_typed_number_becomes_e164(text, timezone_name, expected):
@@ -32,6 +36,8 @@ def test_typed_number_becomes_e164(text, timezone_name, expected):
         ("912 345 678", "UTC"),
         ("91234567O", "Europe/Lisbon"),
         ("+", "Europe/Lisbon"),
+        ("tel:", "Europe/Lisbon"),
+        ("tel:+351912345678;ext=2", "Europe/Lisbon"),
         ("9" * 40, "Europe/Lisbon"),
     ],
 )

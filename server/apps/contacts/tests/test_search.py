@@ -50,7 +50,16 @@ def test_name_matches_in_any_case_and_without_accents(agent_api, name, search):
 
 @pytest.mark.parametrize(
     "search",
-    ["+44 7700 900123", "07700 900123", "0044-7700", "+44 (0)7700 900", "(900) 1.23", "٠٧٧٠٠٩٠٠١٢٣", "0123"],
+    [
+        "+44 7700 900123",
+        "07700 900123",
+        "0044-7700",
+        "+44 (0)7700 900",
+        "(900) 1.23",
+        "٠٧٧٠٠٩٠٠١٢٣",
+        "0123",
+        "tel:+447700900123",
+    ],
 )
 def test_phone_matches_as_people_type_it(agent_api, search):
     add_contact(agent_api, "Maya", "+447700900123")
