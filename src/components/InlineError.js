@@ -1,11 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Renders nothing without a `message`. */
 export function InlineError({ message, style }) {
+  useVoiceOverAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" style={[styles.error, style]}>

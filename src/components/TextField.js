@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { createThemedStyles, radius } from '../theme';
+import { FieldLabel } from './FieldLabel';
 import { Icon } from './Icon';
 import { InlineError } from './InlineError';
 import { Input } from './Input';
@@ -33,9 +34,7 @@ export function TextField({
   return (
     <View style={[styles.field, style]}>
       <View style={styles.header}>
-        <Text variant="secondary" weight="semibold" color="textSecondary" style={styles.label}>
-          {label}
-        </Text>
+        <FieldLabel style={styles.label}>{label}</FieldLabel>
         {accessory}
       </View>
       <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
@@ -43,6 +42,7 @@ export function TextField({
         {Boolean(prefix) && <Text color="textMuted">{prefix}</Text>}
         <Input
           label={label}
+          accessibilityHint={error || hint}
           multiline={multiline}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

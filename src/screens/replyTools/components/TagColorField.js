@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldLabel } from '../../../components/FieldLabel';
 import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TARGET_SIZE, radius, TAG_TONES, useTheme } from '../../../theme';
 
@@ -12,9 +12,7 @@ export function TagColorField({ control }) {
   const { value, onChange } = useController({ control, name: 'color' }).field;
   return (
     <View style={styles.field}>
-      <Text variant="secondary" weight="semibold" color="textSecondary">
-        Colour
-      </Text>
+      <FieldLabel>Colour</FieldLabel>
       <View role="radiogroup" aria-label="Colour" style={styles.options}>
         {Object.entries(TAG_TONES).map(([color, tone]) => (
           <Touchable

@@ -1,15 +1,13 @@
 import { View } from 'react-native';
 
+import { FieldLabel } from '../../../components/FieldLabel';
 import { OptionRow } from '../../../components/SheetRow';
-import { Text } from '../../../components/Text';
 import { ROLES } from '../roles';
 
 export function RolePicker({ value, disabled, onChange }) {
   return (
     <View role="radiogroup" aria-label="Role">
-      <Text variant="secondary" weight="semibold" color="textSecondary">
-        Role
-      </Text>
+      <FieldLabel>Role</FieldLabel>
       {Object.entries(ROLES).map(([role, { label, description }]) => (
         <OptionRow
           key={role}
