@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { createThemedStyles, radius } from '../theme';
@@ -13,6 +13,9 @@ export const DISCARD_CONFIRMATION = {
   confirmLabel: 'Discard',
   cancelLabel: 'Keep editing',
 };
+
+// Past it, as at 200% text, the message scrolls and the buttons stay on screen.
+const MAX_HEIGHT_RATIO = 0.8;
 
 const ConfirmContext = createContext(null);
 
@@ -30,6 +33,7 @@ function ConfirmDialog({
   onAnswer,
 }) {
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   return (
     <Portal>
       <Modal
@@ -38,11 +42,13 @@ function ConfirmDialog({
         overlayAccessibilityLabel="Dismiss"
         contentContainerStyle={styles.container}
       >
-        <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="textSecondary">{message}</Text>
+        <View role="alertdialog" aria-modal aria-label={title} style={[styles.dialog, { maxHeight }]}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text color="textSecondary">{message}</Text>
+          </ScrollView>
           <View style={styles.actions}>
             <Button
               label={cancelLabel}
@@ -85,7 +91,8 @@ export function ConfirmProvider({ children }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { marginHorizontal: 24, borderRadius: radius.sheet },
-  dialog: { gap: 8, padding: 24, borderRadius: radius.sheet, backgroundColor: colors.surface },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 16 },
+  dialog: { padding: 24, borderRadius: radius.sheet, backgroundColor: colors.surface },
+  texts: { gap: 8 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 24 },
   action: { flexGrow: 1 },
 }));

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ModalBackground } from './ModalBackground';
@@ -15,9 +15,8 @@ export function useSheetRegistration(isActive) {
   }, [isActive, setSheetCount]);
 }
 
-/** Renders every Sheet above `children`. */
-export function SheetHost({ children }) {
-  const [sheetCount, setSheetCount] = useState(0);
+/** Renders every Sheet above `children`. `sheetCount` is the state that counts the active ones. */
+export function SheetHost({ sheetCount, setSheetCount, children }) {
   return (
     <SetSheetCountContext value={setSheetCount}>
       <Portal.Host>

@@ -11,9 +11,12 @@ import { Touchable } from './Touchable';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 6000;
-// The heights to clear: the tab bar, and the header of a conversation.
-const BOTTOM_OFFSET = 76;
-const TOP_OFFSET = 108;
+// Each `offset` from the safe area's `edge` clears the tab bar, a conversation's header, or nothing.
+const PLACEMENTS = {
+  bottom: { edge: 'bottom', offset: 76 },
+  belowHeader: { edge: 'top', offset: 108 },
+  top: { edge: 'top', offset: 4 },
+};
 
 const ToastContext = createContext(null);
 
@@ -57,20 +60,21 @@ function Toast({ toast, onDismiss }) {
   );
 }
 
-export function ToastProvider({ isAtTop, children }) {
+/** `placement` is a key of PLACEMENTS. */
+export function ToastProvider({ placement, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
   const dismissToast = useCallback(() => setToast(null), []);
-  const position = isAtTop ? { top: insets.top + TOP_OFFSET } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const { edge, offset } = PLACEMENTS[placement];
 
   return (
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.container, position]}>
+        <View testID="toast-container" style={[styles.container, { [edge]: insets[edge] + offset }]}>
           <KeyboardStickyView
-            enabled={!isAtTop}
+            enabled={edge === 'bottom'}
             offset={{ opened: insets.bottom }}
             style={styles.containerContent}
           >

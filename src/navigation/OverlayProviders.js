@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
 import { ConfirmProvider } from '../components/ConfirmProvider';
 import { SheetHost } from '../components/SheetHost';
@@ -7,17 +7,26 @@ import { getCurrentRoute, navigationRef } from './navigationRef';
 
 const subscribeToNavigation = (listener) => navigationRef.addListener('state', listener);
 
-/** From the top: dialogs, toasts, sheets, screens. */
-export function OverlayProviders({ children }) {
-  // At the bottom of a conversation, a toast would cover the newest message and the composer's tools.
-  const isToastAtTop = useSyncExternalStore(
+/** At the bottom, a toast would cover a sheet's last rows, or a conversation's newest message and composer. */
+function useToastPlacement(isSheetOpen) {
+  const isConversationOpen = useSyncExternalStore(
     subscribeToNavigation,
     () => getCurrentRoute()?.name === 'Conversation',
   );
+  if (isSheetOpen) return 'top';
+  return isConversationOpen ? 'belowHeader' : 'bottom';
+}
+
+/** From the top: dialogs, toasts, sheets, screens. */
+export function OverlayProviders({ children }) {
+  const [sheetCount, setSheetCount] = useState(0);
+  const toastPlacement = useToastPlacement(sheetCount > 0);
   return (
     <ConfirmProvider>
-      <ToastProvider isAtTop={isToastAtTop}>
-        <SheetHost>{children}</SheetHost>
+      <ToastProvider placement={toastPlacement}>
+        <SheetHost sheetCount={sheetCount} setSheetCount={setSheetCount}>
+          {children}
+        </SheetHost>
       </ToastProvider>
     </ConfirmProvider>
   );
