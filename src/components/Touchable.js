@@ -1,8 +1,6 @@
 import { Pressable } from 'react-native';
 
-import { DISABLED_OPACITY, useTheme } from '../theme';
-
-const PRESSED_OPACITY = 0.65;
+import { DISABLED_OPACITY, PRESSED_OPACITY, useTheme } from '../theme';
 
 /** The base of every control. `feedback` is 'opacity', or 'highlight' for a row without its own background. */
 export function Touchable({ label, role = 'button', feedback = 'opacity', disabled, style, ...props }) {

@@ -29,9 +29,10 @@ function TabBar({ state, descriptors, navigation }) {
   const unreadCount = useGetConversationCountsQuery().data?.unread;
   if (descriptors[state.routes[state.index].key].options.isTabBarHidden) return null;
 
-  function selectTab({ key, name }) {
+  // Without its `params`, a tab would lose them, and the inbox its filter.
+  function selectTab({ key, name, params }) {
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
+    navigation.navigate(name, params);
   }
 
   return (

@@ -17,4 +17,5 @@ export const SHEET_PADDING = 20;
 /** The space between a focused input and the keyboard, which shows its error and the button below it. */
 export const FOCUSED_INPUT_MARGIN = 96;
 export const MIN_TARGET_SIZE = 44;
+export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.45;

@@ -2,7 +2,7 @@ export function formatCount(count) {
   return count > 99 ? '99+' : String(count);
 }
 
-/** "1 conversation", "3 conversations". */
+/** "1 conversation", "1,200 conversations". */
 export function formatQuantity(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }

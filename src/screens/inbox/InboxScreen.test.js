@@ -115,3 +115,44 @@ test('the assign sheet assigns every selected conversation', async () => {
     assigneeId: 'member-2',
   });
 });
+
+test('the filter is kept while another tab is open', async () => {
+  await renderInbox();
+  await pressControl('radio', 'Unassigned');
+
+  await pressControl('tab', 'Home');
+  await pressControl('tab', /Inbox/);
+
+  expect(screen.getByRole('radio', { name: 'Unassigned' })).toBeChecked();
+});
+
+test('"Select all" during a search keeps the rows selected before it', async () => {
+  await renderInbox();
+  await performRowAction(/Maya/, 'select');
+  await searchFor('tomas');
+
+  await pressControl('button', 'Select all');
+
+  expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
+});
+
+test('a toast moves to the top while a sheet is open', async () => {
+  const routes = { 'PATCH /conversations/conversation-1': { ...MAYA, archived: true, version: 2 } };
+  await renderInbox({ routes });
+  await performRowAction(/Maya/, 'archive');
+
+  await pressControl('radio', 'Tag');
+
+  expect(screen.getByTestId('toast-container')).toHaveStyle({ top: 4 });
+});
+
+test('a selection stops at the limit, and says so', async () => {
+  const conversations = Array.from({ length: 200 }, (_, index) => ({ ...TOMAS, id: `other-${index}` }));
+  await renderInbox({ conversations: [MAYA, ...conversations] });
+  await performRowAction(/Maya/, 'select');
+
+  await pressControl('button', 'Select all');
+
+  expect(screen.getByText('You can select up to 200 at a time')).toBeOnTheScreen();
+  expect(screen.getByText('200 selected')).toBeOnTheScreen();
+});

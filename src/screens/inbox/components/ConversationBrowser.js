@@ -7,6 +7,7 @@ import { Screen, StackHeader } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { useConversationList } from '../../../hooks/useConversationList';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { SCREEN_PADDING } from '../../../theme';
 import { useLoadedSearch } from '../hooks/useLoadedSearch';
 import { BulkActionBar } from './BulkActionBar';
@@ -24,7 +25,7 @@ function SelectionHeader({ selection, rows }) {
           label="Select all"
           variant="text"
           size="small"
-          onPress={() => selection.selectIds(rows.map(({ id }) => id))}
+          onPress={() => selection.addIds(rows.map(({ id }) => id))}
         />
       }
     />
@@ -32,6 +33,7 @@ function SelectionHeader({ selection, rows }) {
 }
 
 function SearchHint({ matchCount, rowCount }) {
+  useVoiceOverAnnouncement(`${matchCount} found`);
   return (
     <View aria-live="polite" style={styles.hint}>
       <Text variant="caption" color="textMuted" style={styles.hintText}>

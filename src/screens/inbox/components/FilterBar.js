@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useGetConversationCountsQuery } from '../../../api/directoryApi';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { FilterChips } from '../../../components/FilterChips';
 import { getListTagId } from '../../../store/conversations/listKeys';
 import { selectTags } from '../../../store/directory/selectors';
 import { formatCount } from '../../../utils/formatCount';
@@ -19,42 +19,33 @@ const FILTERS = [
 export function FilterBar({ listKey, onChange }) {
   const { data: counts } = useGetConversationCountsQuery();
   const tags = useSelector(selectTags);
-  const scrollRef = useRef(null);
   const [isTagSheetOpen, setIsTagSheetOpen] = useState(false);
   const selectedTag = tags.find(({ id }) => id === getListTagId(listKey));
-
-  // It also runs on layout: a scroll command has no effect before the row is measured.
-  function revealSelectedChip() {
-    if (listKey === 'all' || listKey === 'mine') scrollRef.current.scrollTo({ x: 0 });
-    else if (listKey !== 'unassigned') scrollRef.current.scrollToEnd();
-  }
-  useEffect(revealSelectedChip, [listKey]);
 
   function chooseTagFilter(key) {
     setIsTagSheetOpen(false);
     onChange(key);
   }
 
+  const options = FILTERS.map(({ key, label, countName }) => ({
+    key,
+    label,
+    count: counts?.[countName] ? formatCount(counts[countName]) : '',
+    isSelected: key === listKey,
+    onPress: () => onChange(key),
+  }));
+  const tagOption = {
+    key: 'tag',
+    label: selectedTag?.name ?? 'Tag',
+    accessibilityLabel: selectedTag ? `Tag: ${selectedTag.name}` : 'Tag',
+    trailingIcon: ChevronDown,
+    isSelected: Boolean(selectedTag),
+    onPress: () => setIsTagSheetOpen(true),
+  };
+
   return (
     <>
-      <ChipRow ref={scrollRef} role="radiogroup" aria-label="Filter" onLayout={revealSelectedChip}>
-        {FILTERS.map(({ key, label, countName }) => (
-          <Chip
-            key={key}
-            label={label}
-            count={counts?.[countName] ? formatCount(counts[countName]) : ''}
-            isSelected={key === listKey}
-            onPress={() => onChange(key)}
-          />
-        ))}
-        <Chip
-          label={selectedTag?.name ?? 'Tag'}
-          accessibilityLabel={selectedTag ? `Tag: ${selectedTag.name}` : 'Tag'}
-          trailingIcon={ChevronDown}
-          isSelected={Boolean(selectedTag)}
-          onPress={() => setIsTagSheetOpen(true)}
-        />
-      </ChipRow>
+      <FilterChips label="Filter" options={[...options, tagOption]} />
       <TagFilterSheet
         isOpen={isTagSheetOpen}
         tags={tags}

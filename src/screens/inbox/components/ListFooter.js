@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { InlineError } from '../../../components/InlineError';
 import { PagingFooter } from '../../../components/PagingFooter';
 import { Text } from '../../../components/Text';
@@ -22,9 +24,19 @@ function SearchFooter({ list, search }) {
 
   return (
     <View style={styles.footer}>
-      <Text variant="secondary" color="textSecondary" align="center">
-        {search.matches.length > 0 ? 'Not the one you need?' : 'No loaded conversation matches.'}
-      </Text>
+      {search.matches.length > 0 ? (
+        <Text variant="secondary" color="textSecondary" align="center">
+          Not the one you need?
+        </Text>
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title="No match here"
+          message="Only the loaded conversations were searched."
+          style={styles.noMatch}
+        />
+      )}
       <View style={styles.actions}>
         {list.hasMore && (
           <Button
@@ -64,6 +76,7 @@ export function ListFooter({ list, search }) {
 
 const styles = StyleSheet.create({
   footer: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingVertical: 24 },
+  noMatch: { paddingHorizontal: 0, paddingTop: 0, paddingBottom: 8 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   action: { flexGrow: 1, flexBasis: 160 },
 });

@@ -59,7 +59,10 @@ export function ListPlaceholder({ listKey, list }) {
   }, [hasMore, hasFailed, isLoadingMore, loadMore]);
 
   if (isLoaded && !hasMore) return <EmptyState {...(EMPTY_STATES[listKey] ?? EMPTY_TAG_STATE)} />;
-  if (hasFailed || !isOnline) return <ErrorState title="Couldn't load conversations" onRetry={loadMore} />;
+  if (hasFailed || !isOnline)
+    return (
+      <ErrorState title="Couldn't load conversations" offlineTitle="Nothing saved here" onRetry={loadMore} />
+    );
   return (
     <View style={styles.skeleton}>
       <SkeletonRows label="Loading conversations" />

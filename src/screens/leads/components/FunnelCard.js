@@ -4,6 +4,7 @@ import { Card } from '../../../components/Card';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { radius, SCREEN_PADDING, useTheme } from '../../../theme';
+import { formatQuantity } from '../../../utils/formatCount';
 import { STAGES } from '../stages';
 
 const BAR_HEIGHT = 10;
@@ -39,7 +40,7 @@ export function FunnelCard({ counts }) {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <Text variant="headline">{`${total.toLocaleString('en')} ${total === 1 ? 'lead' : 'leads'}`}</Text>
+        <Text variant="headline">{formatQuantity(total, 'lead')}</Text>
         {total > 0 && (
           <Text variant="secondary" color="textSecondary">
             {`${Math.round((100 * counts.converted) / total)}% converted`}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -7,38 +6,27 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Badge, TagBadge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServerTime } from '../../../hooks/useServerTime';
-import { SCREEN_PADDING } from '../../../theme';
+import { PRESSED_OPACITY, SCREEN_PADDING } from '../../../theme';
 import { getContactTitle } from '../../../utils/names';
 import { useLeadTags } from '../hooks/useLeadTags';
 import { getSourceLabel } from '../sources';
-import { formatTimeInStage, STAGES } from '../stages';
+import { formatTimeInStage } from '../stages';
+import { StageButton } from './StageButton';
 
 const AVATAR_SIZE = 44;
 const SKELETON_NAME_WIDTHS = ['55%', '40%', '65%', '45%', '50%'];
 
 function StageLine({ lead, onPress }) {
-  const isOnline = useIsOnline();
   const [firstTag, ...otherTags] = useLeadTags(lead);
   const timeInStage = useServerTime((now) => formatTimeInStage(lead.stageChangedAt, now));
-  const { label, tone } = STAGES[lead.stage];
   return (
     <View style={styles.stageLine}>
-      <Chip
-        label={label}
-        accessibilityLabel={`Stage of ${getContactTitle(lead)}: ${label}`}
-        trailingIcon={ChevronDown}
-        tone={tone}
-        size="small"
-        disabled={!isOnline}
-        onPress={onPress}
-      />
+      <StageButton stage={lead.stage} name={`Stage of ${getContactTitle(lead)}`} onPress={onPress} />
       {firstTag && <TagBadge tag={firstTag} style={styles.tag} />}
       {otherTags.length > 0 && <Badge label={`+${otherTags.length}`} />}
       <Text variant="caption" color="textMuted" style={styles.time}>
@@ -112,7 +100,7 @@ export function LeadCardSkeletons() {
 
 const styles = StyleSheet.create({
   frame: { marginHorizontal: SCREEN_PADDING, marginBottom: 12 },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
   card: { gap: 4, paddingTop: 14, paddingBottom: 8 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },

@@ -1,0 +1,21 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+
+import { Chip } from '../../../components/Chip';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { STAGES } from '../stages';
+
+/** A lead's `stage` in its tone, as the button of the stage menu. A screen reader says `name` before it. */
+export function StageButton({ stage, name, onPress }) {
+  const { label, tone } = STAGES[stage];
+  return (
+    <Chip
+      label={label}
+      accessibilityLabel={`${name}: ${label}`}
+      trailingIcon={ChevronDown}
+      tone={tone}
+      size="small"
+      disabled={!useIsOnline()}
+      onPress={onPress}
+    />
+  );
+}
