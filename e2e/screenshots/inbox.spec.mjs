@@ -1,12 +1,15 @@
 import {
   chooseFilter,
+  chooseMenuItem,
   getButton,
   getRow,
+  openConversation,
   openInbox,
   openTab,
   pressAndHold,
   swipeLeft,
 } from '../support/app.mjs';
+import { restartOffline, waitForStorage } from '../support/offline.mjs';
 import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
 
@@ -21,6 +24,10 @@ defineScreenshots('inbox', async ({ page, themeName, capture }) => {
   await capture('inbox-search-swipe');
   await getButton(page, 'Archive').click();
   await capture('inbox-undo');
+  await chooseFilter(page, 'Tag');
+  await capture('inbox-undo-above-sheet');
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
+  await getButton(page, 'Close').click();
   await page.getByRole('searchbox').fill('07700 900-10');
   await capture('inbox-search-phone');
   await page.getByRole('searchbox').fill('nobody');
@@ -32,6 +39,9 @@ defineScreenshots('inbox', async ({ page, themeName, capture }) => {
   await capture('inbox-selection');
   await getButton(page, 'Assign').click();
   await capture('inbox-assign');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Tag').click();
+  await capture('inbox-bulk-tags');
   await getButton(page, 'Close').click();
   await getButton(page, 'Cancel selection').click();
 
@@ -49,6 +59,9 @@ defineScreenshots('inbox', async ({ page, themeName, capture }) => {
 
   await getButton(page, 'Archived').click();
   await capture('archived');
+  await pressAndHold(getRow(page, 'Tomás'));
+  await capture('archived-selection');
+  await getButton(page, 'Cancel selection').click();
   await getButton(page, 'Back').click();
   await chooseFilter(page, 'All');
   await page.context().setOffline(true);
@@ -72,4 +85,26 @@ defineScreenshots('inbox states', async ({ page, themeName, capture }) => {
   await getButton(page, 'Back').click();
   await openTab(page, 'Settings');
   await capture('settings-notifications-blocked');
+});
+
+defineScreenshots('offline restart', async ({ page, themeName, capture }) => {
+  const studio = await createStudio({ seed: 'busy' });
+  await openInbox(page, studio.admin, { themeName });
+  await waitForStorage(page, 'Maya Lindqvist');
+  await restartOffline(page);
+  await page.getByTestId('attention-row').first().waitFor();
+  await capture('home-offline-restart');
+  await openTab(page, 'Leads');
+  await capture('leads-offline-restart');
+  await openTab(page, 'Contacts');
+  await capture('contacts-offline-restart');
+
+  await openTab(page, 'Inbox');
+  await capture('inbox-offline-restart');
+  await getButton(page, 'Archived').click();
+  await capture('archived-offline-restart');
+  await getButton(page, 'Back').click();
+  await openConversation(page, 'Maya Lindqvist');
+  await chooseMenuItem(page, 'Contact');
+  await capture('contact-offline-restart');
 });

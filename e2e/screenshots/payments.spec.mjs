@@ -6,6 +6,7 @@ import {
   openConversation,
   openTab,
 } from '../support/app.mjs';
+import { restartOffline } from '../support/offline.mjs';
 import { fillCustomAmount, openPaymentSheet } from '../support/payments.mjs';
 import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
@@ -72,6 +73,11 @@ defineScreenshots('home states', async ({ page, themeName, capture }) => {
 
   await page.context().setOffline(true);
   await capture('home-offline');
+
+  await page.context().setOffline(false);
+  await restartOffline(page);
+  await page.getByText('Nothing saved here').waitFor();
+  await capture('home-offline-restart-empty');
 });
 
 defineScreenshots('classes', async ({ page, themeName, capture }) => {

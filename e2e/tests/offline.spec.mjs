@@ -9,9 +9,9 @@ import {
   sendReply,
 } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { urls } from '../support/stack.mjs';
+import { restartOffline, waitForStorage } from '../support/offline.mjs';
 
-const OFFLINE_BANNER = "You're offline. Showing what's saved.";
+const OFFLINE_BANNER = "Offline. Showing what's saved.";
 
 test.use({ studioOptions: { isAssistantEnabled: false } });
 
@@ -21,19 +21,6 @@ test.beforeEach(async ({ page, studio, customer }) => {
   await openConversation(page, customer.name);
   await expect(getMessage(page, 'Is there parking?')).toBeVisible();
 });
-
-function waitForStorage(page, text) {
-  return expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
-}
-
-/** The browser must still load the bundle, which a phone has on disk, so only the server is cut off. */
-async function restartOffline(page) {
-  await page.route(`${urls.api}/**`, (route) => route.abort());
-  await page.routeWebSocket(/\/ws/, (socket) => socket.close());
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-  await page.reload();
-  await openTab(page, 'Inbox');
-}
 
 test('acceptance 10: offline, an opened conversation is readable and its composer is disabled', async ({
   page,
@@ -56,6 +43,7 @@ test('after a restart with no network, the messages and the draft are there', as
   await waitForStorage(page, 'Yes, behind the');
 
   await restartOffline(page);
+  await openTab(page, 'Inbox');
   await openConversation(page, customer.name);
 
   await expect(getMessage(page, 'Is there parking?')).toBeVisible();

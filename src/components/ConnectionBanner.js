@@ -23,7 +23,7 @@ export function ConnectionBanner({ style }) {
     <View role="alert" aria-live="polite" style={[styles.banner, style]}>
       <Icon icon={isOnline ? RefreshCw : WifiOff} size={15} color="warning" />
       <Text variant="secondary" weight="medium" color="warning" style={styles.text}>
-        {isOnline ? 'Reconnecting…' : "You're offline. Showing what's saved."}
+        {isOnline ? 'Reconnecting…' : "Offline. Showing what's saved."}
       </Text>
     </View>
   );

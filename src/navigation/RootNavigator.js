@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useGetMeQuery, useListMembersQuery, useListTagsQuery } from '../api/directoryApi';
 import { NotificationBridge } from '../notifications/NotificationBridge';
@@ -17,6 +18,7 @@ import { useSignInLink } from '../screens/signIn/hooks/useSignInLink';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { StudioPickerScreen } from '../screens/signIn/StudioPickerScreen';
 import { TeamScreen } from '../screens/team/TeamScreen';
+import { listOpened } from '../store/conversations/slice';
 import { selectMemberId, selectPendingSession } from '../store/session/selectors';
 import { useTheme } from '../theme';
 import { MainTabs } from './MainTabs';
@@ -58,11 +60,15 @@ function RouteStack({ routes }) {
   );
 }
 
-/** Keeps `store/directory` current for as long as the member is signed in. */
-function DirectorySubscription() {
+/** Keeps `store/directory` and the inbox's first page current, and so cached, whichever screens the member opens. */
+function CacheSubscriptions() {
+  const dispatch = useDispatch();
   useGetMeQuery();
   useListMembersQuery();
   useListTagsQuery();
+  useEffect(() => {
+    dispatch(listOpened('all'));
+  }, [dispatch]);
   return null;
 }
 
@@ -78,7 +84,7 @@ export function RootNavigator({ onReady }) {
       <OverlayProviders>
         <RouteStack routes={routes} />
         <SignInLinkHandler link={link} onHandled={clearLink} />
-        {memberId && <DirectorySubscription />}
+        {memberId && <CacheSubscriptions />}
         {memberId && <NotificationBridge />}
       </OverlayProviders>
     </NavigationContainer>

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createApp } from '../App';
 import { navigationRef } from '../navigation/navigationRef';
 import { ADMIN, buildToken } from './samples';
+import { createDeviceFlag } from './simulation/deviceFlag';
 import { createStubServer } from './stubServer';
 import { createStubServices } from './stubServices';
 
@@ -13,6 +14,13 @@ afterEach(() => jest.clearAllTimers());
 /** Lets `durationMs` of fake time pass, and the requests that it starts settle. */
 export function advanceTime(durationMs = 50) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function startApp(services) {
+  const App = createApp(services);
+  render(<App />);
+  await advanceTime();
+  await advanceTime();
 }
 
 /**
@@ -32,11 +40,23 @@ export async function renderApp({
     ...createStubServices({ server, token: isSignedIn ? buildToken(member) : null }),
     ...serviceOverrides,
   };
-  const App = createApp(services);
-  render(<App />);
-  await advanceTime();
-  await advanceTime();
+  await startApp(services);
   return { server, services };
+}
+
+/** Ends the app of `services`, and starts it on the same storage with no network. Returns the new services. */
+export async function restartOffline(services) {
+  act(() => services.appState.setValue(false));
+  await advanceTime();
+  screen.unmount();
+  jest.clearAllTimers();
+  const network = createDeviceFlag();
+  network.setValue(false);
+  const httpAdapter = (config) =>
+    network.getValue() ? services.httpAdapter(config) : Promise.reject(new Error('The phone is offline.'));
+  const newServices = { ...services, network, appState: createDeviceFlag(), httpAdapter };
+  await startApp(newServices);
+  return newServices;
 }
 
 export async function navigateTo(name, params) {

@@ -1,23 +1,5 @@
-function createMemoryStorage() {
-  const values = new Map();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-    getAllKeys: async () => [...values.keys()],
-  };
-}
-
-/** A boolean of the device that starts as true. `setValue` changes it. */
-function createDeviceFlag() {
-  const flag = {
-    subscribe(listener) {
-      flag.setValue = listener;
-      listener(true);
-    },
-  };
-  return flag;
-}
+import { createDeviceFlag } from './simulation/deviceFlag';
+import { createMemoryStorage } from './simulation/memoryStorage';
 
 export function createStubPushService({ permission = 'granted', device = null, initialTap = null } = {}) {
   let pendingTap = initialTap;

@@ -11,7 +11,7 @@ import { PaymentHistory } from '../payments/components/PaymentHistory';
 import { ContactDetails } from './components/ContactDetails';
 import { ContactLoader } from './components/ContactLoader';
 import { ContactProfile } from './components/ContactProfile';
-import { ContactShortcuts } from './components/ContactShortcuts';
+import { ConversationButton } from './components/ConversationButton';
 import { RemovalActions } from './components/RemovalActions';
 
 function ContactContent({ contact }) {
@@ -25,7 +25,7 @@ function ContactContent({ contact }) {
     <Screen header={<StackHeader action={editButton} />}>
       <ScreenScrollView>
         <ContactProfile contact={contact} />
-        <ContactShortcuts lead={contact.lead} />
+        <ConversationButton conversationId={contact.lead.conversationId} />
         <ContactDetails contact={contact} onEdit={openEditor} />
         <PaymentHistory contactId={contact.id} />
         <RemovalActions contact={contact} />

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
+import { advanceTime, navigateTo, pressControl, renderApp, restartOffline } from '../../testing/renderApp';
 import { buildConversation, buildPage } from '../../testing/samples';
 import { buildHttpError } from '../../testing/stubServer';
 
@@ -31,7 +31,7 @@ const MAYA = {
 const MARIO = { ...MAYA, id: 'contact-2', name: 'Mario Rossi' };
 
 async function searchFor(text) {
-  fireEvent.changeText(screen.getByPlaceholderText('Search name, number or e-mail'), text);
+  fireEvent.changeText(screen.getByLabelText('Search name, number or e-mail'), text);
   await advanceTime(300);
   await advanceTime();
 }
@@ -119,4 +119,24 @@ test('a tags sheet that failed to load does not open when its conversation arriv
   expect(screen.queryByText('No tags yet')).toBeNull();
   await pressControl('button', 'Add tag');
   expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
+});
+
+test('after an offline restart, a contact shows the number of its cached conversation', async () => {
+  const { services } = await renderApp({ conversations: [buildConversation()] });
+  await restartOffline(services);
+  await navigateTo('Conversation', { conversationId: LEAD.conversationId });
+
+  await pressControl('button', 'Conversation menu');
+  await pressControl('button', 'Contact');
+
+  expect(await screen.findByRole('link', { name: 'Phone: +44 7700 900123' })).toBeOnTheScreen();
+});
+
+test('offline, a contact without a stored conversation says how to load it', async () => {
+  const { services } = await renderApp();
+  await restartOffline(services);
+
+  await navigateTo('Contact', { contactId: MAYA.id });
+
+  expect(screen.getByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCreateContactMutation } from '../../api/contactsApi';
 import { Chip } from '../../components/Chip';
-import { Text } from '../../components/Text';
+import { FieldLabel } from '../../components/FieldLabel';
 import { STAFF_SOURCE_LABELS } from '../leads/sources';
 import { ContactForm } from './components/ContactForm';
 import { useContactForm } from './hooks/useContactForm';
@@ -15,9 +15,7 @@ function SourceField({ control }) {
   const { field } = useController({ control, name: 'source' });
   return (
     <View>
-      <Text variant="secondary" weight="semibold" color="textSecondary">
-        {SOURCE_LABEL}
-      </Text>
+      <FieldLabel>{SOURCE_LABEL}</FieldLabel>
       <View role="radiogroup" aria-label={SOURCE_LABEL} style={styles.sources}>
         {Object.entries(STAFF_SOURCE_LABELS).map(([source, label]) => (
           <Chip

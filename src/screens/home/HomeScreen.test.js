@@ -1,6 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, getCurrentRoute, pressControl, renderApp } from '../../testing/renderApp';
+import {
+  advanceTime,
+  getCurrentRoute,
+  pressControl,
+  renderApp,
+  restartOffline,
+} from '../../testing/renderApp';
 import { buildConversation } from '../../testing/samples';
 
 const CONVERSATION = buildConversation({ needsAttention: true, attentionReason: 'payment_failed' });
@@ -27,4 +33,22 @@ test('"See all" opens the inbox on Needs attention', async () => {
   await pressControl('button', 'See all');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Inbox', params: { listKey: 'needs_attention' } });
+});
+
+test('after an offline restart, Home lists the cached conversations that need attention', async () => {
+  const { services } = await renderHome();
+
+  await restartOffline(services);
+
+  expect(screen.getByRole('button', { name: /^Maya Lindqvist.*Payment failed/ })).toBeOnTheScreen();
+});
+
+test('after an offline restart, the tiles load on reconnect', async () => {
+  const { services } = await renderHome();
+  const { network } = await restartOffline(services);
+  expect(screen.getByText(/^Connect to Wi-Fi/)).toBeOnTheScreen();
+
+  act(() => network.setValue(true));
+
+  expect(await screen.findByText('€0.00')).toBeOnTheScreen();
 });

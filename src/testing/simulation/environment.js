@@ -1,25 +1,10 @@
 import { createStore } from '../../store/createStore';
+import { createDeviceFlag } from './deviceFlag';
 import { createMemoryStorage } from './memoryStorage';
 import { createModelApi, createSession } from './modelApi';
 import { createModelStudio } from './modelStudio';
 import { createTransport } from './transport';
 import { installVirtualClock } from './virtualClock';
-
-function createDeviceFlag() {
-  let value = true;
-  let notifyListener = () => {};
-  return {
-    getValue: () => value,
-    setValue(newValue) {
-      value = newValue;
-      notifyListener(value);
-    },
-    subscribe(listener) {
-      notifyListener = listener;
-      listener(value);
-    },
-  };
-}
 
 /**
  * The real store and realtime code on a simulated phone, signed in to `studio`, in virtual time.

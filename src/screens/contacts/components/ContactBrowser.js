@@ -65,6 +65,7 @@ export function ContactBrowser({ archived = false, header, bottomInset = 0 }) {
     <Screen header={header}>
       <SearchField
         label="Search name, number or e-mail"
+        placeholder="Name, number or e-mail"
         value={text}
         onChangeText={setText}
         maxLength={MAX_SEARCH_LENGTH}

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from '../../../components/Card';
@@ -10,11 +11,14 @@ import { Touchable } from '../../../components/Touchable';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { formatPhone } from '../../../utils/names';
+import { StageButton } from '../../leads/components/StageButton';
+import { StageSheet } from '../../leads/components/StageSheet';
 import { listCustomFields } from '../contactValues';
 
 /** A label and its value, on two lines when they do not fit on one. With `url`, a tap opens it. */
 function DetailRow({ label, value, url }) {
   const openUrl = useOpenUrl();
+  const valueColor = url ? 'primary' : 'text';
   const content = (
     <>
       <Text color="textSecondary" style={styles.text}>
@@ -22,7 +26,7 @@ function DetailRow({ label, value, url }) {
       </Text>
       <Text
         weight={value ? 'medium' : 'regular'}
-        color={value ? 'text' : 'textMuted'}
+        color={value ? valueColor : 'textMuted'}
         selectable={!url}
         style={styles.text}
       >
@@ -45,6 +49,21 @@ function DetailRow({ label, value, url }) {
   );
 }
 
+function StageRow({ lead }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <View style={[styles.row, styles.stageRow]}>
+      <Text color="textSecondary">Lead stage</Text>
+      <StageButton stage={lead.stage} name="Stage" onPress={() => setIsSheetOpen(true)} />
+      <StageSheet isOpen={isSheetOpen} lead={lead} onClose={() => setIsSheetOpen(false)} />
+    </View>
+  );
+}
+
+export function PhoneRow({ phone }) {
+  return <DetailRow label="Phone" value={formatPhone(phone)} url={`tel:${phone}`} />;
+}
+
 export function ContactDetails({ contact, onEdit }) {
   const isOnline = useIsOnline();
   const { phone, email } = contact;
@@ -53,7 +72,8 @@ export function ContactDetails({ contact, onEdit }) {
     <>
       <Section title="Details">
         <RowCard>
-          <DetailRow label="Phone" value={formatPhone(phone)} url={`tel:${phone}`} />
+          <StageRow lead={contact.lead} />
+          <PhoneRow phone={phone} />
           <DetailRow label="E-mail" value={email} url={email && buildEmailUrl(email)} />
         </RowCard>
       </Section>
@@ -64,7 +84,7 @@ export function ContactDetails({ contact, onEdit }) {
           ))}
           {customFields.length === 0 && (
             <ListRow
-              label="Add a goal, a birthday or anything else"
+              label="Add a goal, a birthday…"
               labelColor="primary"
               leading={<Icon icon={Plus} color="primary" />}
               disabled={!isOnline}
@@ -94,5 +114,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
+  stageRow: { alignItems: 'center', paddingVertical: 4 },
   text: { maxWidth: '100%' },
 });

@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useGetContactQuery } from '../../../api/contactsApi';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
-import { Screen, StackHeader } from '../../../components/Screen';
+import { Screen, ScreenScrollView, StackHeader } from '../../../components/Screen';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { radius, SCREEN_PADDING } from '../../../theme';
+import { radius } from '../../../theme';
+import { SavedContact } from './SavedContact';
 
-function Placeholder({ query }) {
+function Placeholder({ contactId, query }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   if (query.error?.status === 404) {
@@ -25,32 +26,35 @@ function Placeholder({ query }) {
       />
     );
   }
-  if (query.isError || !isOnline)
+  if (!isOnline) return <SavedContact contactId={contactId} />;
+  if (query.isError)
     return <ErrorState title="Couldn't load this contact" error={query.error} onRetry={query.refetch} />;
   return (
     <SkeletonGroup label="Loading contact" style={styles.skeleton}>
       <Skeleton width={88} height={88} />
       <Skeleton width="55%" height={24} />
       <Skeleton width="30%" height={18} />
-      <Skeleton height={48} borderRadius={radius.button} />
-      <Skeleton height={106} borderRadius={radius.card} style={styles.section} />
+      <Skeleton height={52} borderRadius={radius.button} />
+      <Skeleton height={160} borderRadius={radius.card} style={styles.section} />
       <Skeleton height={106} borderRadius={radius.card} style={styles.section} />
     </SkeletonGroup>
   );
 }
 
-/** Renders `Content` with the loaded `contact`, or else a loading, error or deleted screen. */
+/** Renders `Content` with the loaded `contact`, or else a loading, offline, error or deleted screen. */
 export function ContactLoader({ contactId, Content }) {
   const query = useGetContactQuery(contactId);
   if (query.currentData && query.error?.status !== 404) return <Content contact={query.currentData} />;
   return (
     <Screen header={<StackHeader />}>
-      <Placeholder query={query} />
+      <ScreenScrollView>
+        <Placeholder contactId={contactId} query={query} />
+      </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, alignItems: 'center', gap: 14, overflow: 'hidden', paddingHorizontal: SCREEN_PADDING },
+  skeleton: { alignItems: 'center', gap: 14 },
   section: { marginTop: 28 },
 });

@@ -17,7 +17,7 @@ function useInputProps(control, name, validate) {
   return [{ ref, value, onBlur, onChangeText: onChange }, fieldState.error?.message];
 }
 
-/** The name and value of the custom field at `index`, on one line. */
+/** The name and value of the custom field at `index`, side by side. A long value wraps. */
 export function CustomFieldRow({ control, index, setFocus, onRemove }) {
   const styles = useStyles();
   const path = `customFields.${index}`;
@@ -47,6 +47,9 @@ export function CustomFieldRow({ control, index, setFocus, onRemove }) {
           label="Value"
           placeholder="Value"
           maxLength={MAX_VALUE_LENGTH}
+          multiline
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
           style={styles.value}
         />
         <IconButton label="Remove field" icon={Trash2} size={18} color="error" onPress={onRemove} />
@@ -59,7 +62,7 @@ export function CustomFieldRow({ control, index, setFocus, onRemove }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4 },
   name: { flex: 2, minHeight: 52, fontFamily: fontFamilies.medium },
-  value: { flex: 3, minHeight: 52 },
+  value: { flex: 3, maxHeight: 160, paddingTop: 16, paddingBottom: 16 },
   divider: { width: 1, height: 24, marginHorizontal: 8, backgroundColor: colors.border },
   error: { paddingHorizontal: 16, paddingBottom: 12 },
 }));

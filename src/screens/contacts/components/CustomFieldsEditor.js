@@ -1,17 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from '../../../components/Card';
+import { FieldLabel } from '../../../components/FieldLabel';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { Section } from '../../../components/Section';
 import { BLANK_CUSTOM_FIELD, MAX_CUSTOM_FIELD_COUNT } from '../contactValues';
 import { CustomFieldRow } from './CustomFieldRow';
 
 export function CustomFieldsEditor({ control, setFocus }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'customFields' });
   return (
-    <Section title="Custom fields">
+    <View style={styles.editor}>
+      <FieldLabel role="heading">Custom fields</FieldLabel>
       <RowCard>
         {fields.map(({ id }, index) => (
           <CustomFieldRow
@@ -36,6 +38,8 @@ export function CustomFieldsEditor({ control, setFocus }) {
           />
         )}
       </RowCard>
-    </Section>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ editor: { gap: 6 } });

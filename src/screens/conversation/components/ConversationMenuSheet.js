@@ -76,6 +76,7 @@ export function ConversationMenuSheet({ isOpen, conversation, openSheet, onClose
     {
       label: 'Contact',
       icon: ContactRound,
+      disabled: false,
       onPress: createClosingHandler(() => navigation.navigate('Contact', { contactId }, { pop: true })),
     },
     {

@@ -36,8 +36,8 @@ function TileSkeletons() {
     <SkeletonGroup label="Loading the last 7 days" style={styles.tiles}>
       <Skeleton height={SALES_TILE_HEIGHT} borderRadius={radius.card} />
       <View style={styles.countTiles}>
-        <Skeleton height={COUNT_TILE_HEIGHT} borderRadius={radius.card} style={styles.countTile} />
-        <Skeleton height={COUNT_TILE_HEIGHT} borderRadius={radius.card} style={styles.countTile} />
+        <Skeleton height={COUNT_TILE_HEIGHT} borderRadius={radius.card} style={styles.countSkeleton} />
+        <Skeleton height={COUNT_TILE_HEIGHT} borderRadius={radius.card} style={styles.countSkeleton} />
       </View>
     </SkeletonGroup>
   );
@@ -65,14 +65,13 @@ export function MetricTiles({ metrics, error, onRetry }) {
   }
   if (!error && isOnline) return <TileSkeletons />;
   return (
-    <Card>
-      <ErrorState
-        title="Couldn't load the last 7 days"
-        error={error}
-        onRetry={onRetry}
-        style={styles.error}
-      />
-    </Card>
+    <ErrorState
+      isCompact
+      title="Couldn't load the last 7 days"
+      offlineTitle="Your last 7 days"
+      error={error}
+      onRetry={onRetry}
+    />
   );
 }
 
@@ -80,11 +79,11 @@ const styles = StyleSheet.create({
   tiles: { gap: 12 },
   countTiles: { flexDirection: 'row', gap: 12 },
   countTile: { flex: 1, minHeight: COUNT_TILE_HEIGHT, gap: 4 },
+  countSkeleton: { flex: 1 },
   countLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  error: { paddingHorizontal: 0, paddingVertical: 8 },
 });
