@@ -1,9 +1,9 @@
 export const KIND_NOUNS = { image: 'photo', video: 'video', document: 'document' };
 
-/** In decimal units, rounded up so that a file past a limit never reads as the limit itself. */
+/** In decimal units, rounded up so that a file past a limit never reads as the limit itself. The space is non-breaking. */
 export function formatFileSize(sizeBytes) {
-  if (sizeBytes <= 999_000) return `${Math.ceil(sizeBytes / 1000)} kB`;
-  return `${Math.ceil(sizeBytes / 100_000) / 10} MB`;
+  if (sizeBytes <= 999_000) return `${Math.ceil(sizeBytes / 1000)}\u00a0kB`;
+  return `${Math.ceil(sizeBytes / 100_000) / 10}\u00a0MB`;
 }
 
 export function getExtension(fileName) {

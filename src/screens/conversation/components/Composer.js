@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { InlineError } from '../../../components/InlineError';
 import { Input } from '../../../components/Input';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createThemedStyles, DISABLED_OPACITY, MIN_TARGET_SIZE } from '../../../theme';
 import { useComposer } from '../hooks/useComposer';
@@ -18,6 +19,7 @@ import { EmojiPanel } from './EmojiPanel';
 
 export function Composer({ conversation, openSheet }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const isOnline = useIsOnline();
   const inputRef = useRef(null);
   const { text, setText, sendText, lengthError, canSend } = useComposer({
@@ -52,7 +54,11 @@ export function Composer({ conversation, openSheet }) {
             readOnly={!isOnline}
             aria-disabled={!isOnline}
             onFocus={emojiPanel.closePanel}
-            style={[styles.input, emojiPanel.isSearching && styles.shortInput, !isOnline && styles.disabled]}
+            style={[
+              styles.input,
+              isNarrow && emojiPanel.isSearching && styles.shortInput,
+              !isOnline && styles.disabled,
+            ]}
             {...inputProps}
           />
           <IconButton
@@ -89,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   disabled: { opacity: DISABLED_OPACITY },
   input: { maxHeight: 132, paddingLeft: 14, paddingTop: 10, paddingBottom: 10 },
-  // Leaves room for the emoji search and its keyboard.
+  // On a small phone, leaves room for the emoji search and its keyboard.
   shortInput: { maxHeight: 64 },
   emoji: { alignSelf: 'flex-end', marginVertical: -1 },
 }));

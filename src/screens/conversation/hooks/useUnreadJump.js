@@ -5,7 +5,8 @@ import { useDelayedFlag } from '../../../hooks/useDelayedFlag';
 // The list reports a divider that is on screen only after its layout.
 const OFFER_DELAY_MS = 500;
 const STEP_INTERVAL_MS = 100;
-const DIVIDER_MARGIN = 8;
+// Shows a day separator above the divider whole.
+const DIVIDER_MARGIN = 36;
 
 const isDivider = ({ type }) => type === 'unread';
 
