@@ -22,7 +22,7 @@ class NoteListView(MemberView):
     def get(self, request: Request, id: UUID) -> Response:
         """The conversation's notes, newest first."""
         query = validate_input(PageQuerySerializer, request.query_params)
-        notes = get_conversation(self.studio_id, id).notes
+        notes = get_conversation(self.studio_id, id).notes.all()
         return Response(serialize_page(NoteSerializer, notes, sort_fields=("created_at", "id"), **query))
 
     @extend_schema(operation_id="createNote", request=CreateNoteSerializer, responses={201: NoteSerializer})
