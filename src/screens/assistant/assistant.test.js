@@ -36,6 +36,16 @@ test('the chip changes to Active when the pause ends', async () => {
   expect(screen.getByRole('button', { name: 'Assistant: Active' })).toBeOnTheScreen();
 });
 
+test('each pause duration shows when it would end', async () => {
+  jest.setSystemTime(new Date(2027, 0, 12, 9, 30));
+  await renderConversation({});
+
+  await pressControl('button', 'Assistant: Active');
+
+  for (const label of [/^until 10:30/, /^until 1?[13]:30/, /^until Wed 0?9:30/])
+    expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
 test('the spinner ends in a reason when no event arrives', async () => {
   const request = { id: 'request-1', automatic: false, status: 'pending', expiresAt: buildFutureTime(5000) };
   await renderConversation({

@@ -1,3 +1,4 @@
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import Clock from 'lucide-react-native/icons/clock';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -10,7 +11,9 @@ import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useServerTime } from '../../../hooks/useServerTime';
 import { useAssistantStatus } from '../hooks/useAssistantStatus';
+import { formatPauseEnd } from '../pauseLabel';
 import { SwitchedOffNotice } from './SwitchedOffNotice';
 
 const DURATIONS = [
@@ -19,6 +22,25 @@ const DURATIONS = [
   { label: 'For 24 hours', hours: 24, icon: Clock },
   { label: 'Until resumed', hours: null, icon: Pause },
 ];
+
+function DurationRow({ hours, isSaving, ...props }) {
+  const endLabel = useServerTime(
+    (now) => hours && `until ${formatPauseEnd(now + hoursToMilliseconds(hours), now)}`,
+  );
+  const endText = endLabel && (
+    <Text variant="secondary" color="textMuted" style={styles.end}>
+      {endLabel}
+    </Text>
+  );
+  return (
+    <SheetRow
+      tone="warning"
+      accessibilityHint={endLabel ?? undefined}
+      trailing={isSaving ? <Spinner /> : endText}
+      {...props}
+    />
+  );
+}
 
 function PauseOptions({ conversationId, pauseLabel, onSaved }) {
   const isOnline = useIsOnline();
@@ -50,11 +72,11 @@ function PauseOptions({ conversationId, pauseLabel, onSaved }) {
         />
       )}
       {DURATIONS.map(({ hours, ...row }) => (
-        <SheetRow
+        <DurationRow
           key={row.label}
           {...row}
-          tone="warning"
-          trailing={pause.isLoading && pause.originalArgs.hours === hours && <Spinner />}
+          hours={hours}
+          isSaving={pause.isLoading && pause.originalArgs.hours === hours}
           disabled={isDisabled}
           onPress={() => saveChange(() => pauseAssistant({ conversationId, hours }))}
         />
@@ -80,4 +102,4 @@ export function PauseAssistantSheet({ isOpen, conversation, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ explanation: { marginBottom: 8 } });
+const styles = StyleSheet.create({ explanation: { marginBottom: 8 }, end: { maxWidth: '45%' } });
