@@ -17,7 +17,7 @@ async function closeSheet(page) {
 }
 
 defineScreenshots('sign-in, settings and team', async ({ page, themeName, capture }) => {
-  const { email, studios } = await createMemberOfTwoStudios();
+  const { email, studios } = await createMemberOfTwoStudios({ isAssistantEnabled: true });
   await studios[0].admin.callApi('POST', '/members', { email: LONG_ADDRESS, role: 'agent' });
   await openApp(page, undefined, { themeName });
   await getButton(page, 'Continue with Studio ID').waitFor();
@@ -60,6 +60,7 @@ defineScreenshots('sign-in, settings and team', async ({ page, themeName, captur
   await capture('team-last-admin');
   await closeSheet(page);
   await getButton(page, 'Leo Marsh, Agent').click();
+  await capture('team-member');
   await getButton(page, 'Remove from team').click();
   await capture('team-remove');
   await getButton(page, 'Cancel').click();
@@ -96,6 +97,17 @@ defineScreenshots('team states', async ({ page, themeName, capture }) => {
   await capture('team-empty');
   await page.context().setOffline(true);
   await capture('team-offline');
+  await page.context().setOffline(false);
+
+  for (const name of ['bea', 'elif', 'hana', 'jonas', 'mara', 'marco', 'noah', 'priya'])
+    await studio.admin.callApi('POST', '/members', {
+      email: studio.admin.email.replace('ana', name),
+      role: 'agent',
+    });
+  await page.getByText('Invited · 8').waitFor();
+  await capture('team-large');
+  await page.getByRole('searchbox', { name: 'Search members' }).fill('zoe');
+  await capture('team-no-match');
 });
 
 defineScreenshots('e-mails and link page', async ({ page, themeName, capture }) => {
@@ -113,4 +125,6 @@ defineScreenshots('e-mails and link page', async ({ page, themeName, capture }) 
   await capture('link-page');
   await page.goto(`${urls.api}/auth/link`);
   await capture('link-page-invalid');
+  await page.goto(`${urls.api}/auth/providers/primary/callback`);
+  await capture('link-page-provider-failure');
 });

@@ -47,8 +47,10 @@ defineScreenshots('payment links', async ({ page, themeName, capture }) => {
 
   await getButton(page, 'Back').click();
   await getButton(await openPaymentSheet(page), 'Send link for €25.00').waitFor();
-  for (const level of [1, 2, 3, 4, 5])
+  for (const level of [1, 2, 3, 4, 5, 6])
     await studio.admin.callApi('POST', '/classes', { title: `Level ${level}`, priceMinor: level * 1000 });
+  await page.getByRole('searchbox', { name: 'Search classes' }).fill('level');
+  await capture('payment-link-search');
   await page.getByRole('radio', { name: /^Level 5/ }).click();
   await capture('payment-link-many-classes');
   await page.context().setOffline(true);
@@ -107,4 +109,16 @@ defineScreenshots('classes', async ({ page, themeName, capture }) => {
 
   await getButton(page, /^Trial class/).click();
   await capture('class-edit');
+  await getButton(page, 'Close').click();
+
+  for (let level = 1; level <= 197; level += 1)
+    await admin.callApi('POST', '/classes', { title: `Level ${level}`, priceMinor: 3000 });
+  await page.getByRole('searchbox', { name: 'Search classes' }).fill('class');
+  await capture('classes-search');
+  await getButton(page, 'New class').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Barre');
+  await page.getByRole('textbox', { name: 'Price' }).fill('18');
+  await getButton(page, 'Create class').click();
+  await page.getByText('A studio can have 200 classes').waitFor();
+  await capture('class-limit');
 });

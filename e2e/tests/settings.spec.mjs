@@ -105,7 +105,7 @@ test('an admin invites, promotes, reminds and revokes a teammate', async ({ page
   await waitForEmail(email, /Join Northlight Pilates/);
 
   await getButton(page, 'Nora Quinn, Agent').click();
-  await getSheet(page, 'Nora Quinn').getByRole('radio', { name: 'Admin' }).click();
+  await getSheet(page, 'Invitation').getByRole('radio', { name: 'Admin' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await getButton(page, 'Nora Quinn, Admin').click();

@@ -6,14 +6,26 @@ import { RowCard } from './Card';
 import { IconButton } from './IconButton';
 import { QueryContent } from './QueryContent';
 import { Screen, ScreenScrollView, StackHeader } from './Screen';
+import { SearchableItems } from './SearchableItems';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 /**
  * An admin's list, with a sheet to create or edit an item. `noun` names one item, and `description` says what
  * they are for. `children(items, editItem)` renders the list; `form` takes `{item?, onSaved, onDeleted}`.
+ * `filterItems(items, search)` returns the matches of a search.
  */
-export function ManagedListScreen({ title, noun, description, icon, query, items, form: Form, children }) {
+export function ManagedListScreen({
+  title,
+  noun,
+  description,
+  icon,
+  query,
+  items,
+  filterItems,
+  form: Form,
+  children,
+}) {
   const isOnline = useIsOnline();
   const [editor, setEditor] = useState({ isOpen: false, item: undefined });
   const editItem = (item) => setEditor({ isOpen: true, item });
@@ -54,7 +66,9 @@ export function ManagedListScreen({ title, noun, description, icon, query, items
               <Text variant="secondary" color="textSecondary">
                 {description}
               </Text>
-              {children(loadedItems, editItem)}
+              <SearchableItems items={loadedItems} subject={subject} filterItems={filterItems}>
+                {(matches) => children(matches, editItem)}
+              </SearchableItems>
             </>
           )}
         </QueryContent>

@@ -8,6 +8,7 @@ import { ManagedListScreen } from '../../components/ManagedListScreen';
 import { Text } from '../../components/Text';
 import { selectStudio } from '../../store/directory/selectors';
 import { formatAmount } from '../../utils/money';
+import { filterClasses } from './classSearch';
 import { ClassForm } from './components/ClassForm';
 
 export function ClassesScreen() {
@@ -21,6 +22,7 @@ export function ClassesScreen() {
       icon={CreditCard}
       query={query}
       items={studio && query.data}
+      filterItems={filterClasses}
       form={ClassForm}
     >
       {(classes, editItem) => (

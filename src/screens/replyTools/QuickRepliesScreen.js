@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { ManagedListScreen } from '../../components/ManagedListScreen';
 import { collapseWhitespace } from './collapseWhitespace';
 import { QuickReplyForm } from './components/QuickReplyForm';
+import { filterQuickReplies } from './quickReplySearch';
 
 export function QuickRepliesScreen() {
   const query = useListQuickRepliesQuery();
@@ -16,6 +17,7 @@ export function QuickRepliesScreen() {
       description="Saved answers for the whole team. Type / in a conversation to insert one."
       icon={SquareSlash}
       query={query}
+      filterItems={filterQuickReplies}
       form={QuickReplyForm}
     >
       {(quickReplies, editItem) => (

@@ -3,9 +3,12 @@ import TagIcon from 'lucide-react-native/icons/tag';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ManagedListScreen } from '../../components/ManagedListScreen';
+import { createTextFilter } from '../../components/SearchableItems';
 import { TAG_TONES } from '../../theme';
 import { TagForm } from './components/TagForm';
 import { useTags } from './hooks/useTags';
+
+const filterTags = createTextFilter(({ name }) => name);
 
 export function TagsScreen() {
   const { query, items } = useTags();
@@ -17,6 +20,7 @@ export function TagsScreen() {
       icon={TagIcon}
       query={query}
       items={items}
+      filterItems={filterTags}
       form={TagForm}
     >
       {(tags, editItem) => (

@@ -4,6 +4,7 @@ import { useListTemplatesQuery } from '../../api/replyToolsApi';
 import { ManagedListScreen } from '../../components/ManagedListScreen';
 import { TemplateCard } from './components/TemplateCard';
 import { TemplateForm } from './components/TemplateForm';
+import { filterTemplates } from './templateSearch';
 
 const STATUS_ORDER = ['pending', 'rejected', 'approved'];
 
@@ -21,6 +22,7 @@ export function TemplatesScreen() {
       icon={LayoutTemplate}
       query={query}
       items={query.data && sortByStatus(query.data)}
+      filterItems={filterTemplates}
       form={TemplateForm}
     >
       {(templates, editItem) =>

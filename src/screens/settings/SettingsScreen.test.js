@@ -16,6 +16,14 @@ test('the chosen theme is applied to native views', async () => {
   expect(setColorScheme.mock.calls.flat()).toEqual(['light', 'dark', 'unspecified']);
 });
 
+test('Settings shows the signed-in address', async () => {
+  await renderApp();
+
+  await pressControl('tab', 'Settings');
+
+  expect(screen.getByText(`Signed in as ${ADMIN.email}`, { exact: false })).toBeOnTheScreen();
+});
+
 test('a refused invitation keeps the typed address', async () => {
   await renderApp({
     routes: { 'POST /members': jest.fn().mockRejectedValue(buildHttpError(409, 'already_member')) },

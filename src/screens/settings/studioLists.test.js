@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { navigateTo, pressControl, renderApp } from '../../testing/renderApp';
+import { advanceTime, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
 import { buildPage } from '../../testing/samples';
 import { buildHttpError } from '../../testing/stubServer';
 
@@ -73,5 +73,39 @@ describe.each(LISTS)('$routeName', ({ routeName, path, buttons, fields, limit })
     const [request, repeatedRequest] = server.listRequests(`POST ${path}`);
     expect(request.data.id).toEqual(expect.any(String));
     expect(repeatedRequest).toEqual(request);
+  });
+});
+
+describe('search', () => {
+  async function openClasses(titles) {
+    const classes = titles.map((title) => ({ id: title, title, priceMinor: 2500 }));
+    await renderApp({ routes: { 'GET /classes': buildPage(classes) } });
+    await navigateTo('Classes');
+  }
+
+  async function searchClasses(search) {
+    await openClasses(['Iniciação', ...Array.from({ length: 30 }, (_, index) => `Level ${index}`)]);
+    fireEvent.changeText(screen.getByLabelText('Search classes'), search);
+    await advanceTime();
+  }
+
+  test('a short list has no search field', async () => {
+    await openClasses(['Barre']);
+
+    expect(screen.getByText('Barre')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Search classes')).toBeNull();
+  });
+
+  test('a long list is searched in any letter case and without accents', async () => {
+    await searchClasses(' INICIACAO');
+
+    expect(screen.getByText('Iniciação')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Level/)).toBeNull();
+  });
+
+  test('a search without a match says so', async () => {
+    await searchClasses('yoga');
+
+    expect(screen.getByText(/No classes match/)).toBeOnTheScreen();
   });
 });

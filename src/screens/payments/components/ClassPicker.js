@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { QueryContent } from '../../../components/QueryContent';
+import { SearchableItems } from '../../../components/SearchableItems';
 import { SheetRow } from '../../../components/SheetRow';
 import { Text } from '../../../components/Text';
 import { createThemedStyles, radius } from '../../../theme';
 import { formatAmount } from '../../../utils/money';
+import { filterClasses } from '../classSearch';
 
 // A longer list collapses to the chosen class, which brings the preview and the send button on screen.
 const MAX_UNCOLLAPSED_COUNT = 5;
@@ -30,15 +32,14 @@ function ClassOption({ title, price, isChecked, onPress }) {
 function ClassOptions({ classes, studio, classId, setClassId }) {
   const styles = useStyles();
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const visibleClasses = isCollapsed ? classes.filter(({ id }) => id === classId) : classes;
 
   function chooseClass(id) {
     setClassId(id);
     setIsCollapsed(classes.length > MAX_UNCOLLAPSED_COUNT);
   }
 
-  return (
-    <View>
+  function renderOptions(visibleClasses) {
+    return (
       <View role="radiogroup" aria-label="Classes">
         {visibleClasses.map(({ id, title, priceMinor }, index) => (
           <Fragment key={id}>
@@ -52,15 +53,26 @@ function ClassOptions({ classes, studio, classId, setClassId }) {
           </Fragment>
         ))}
       </View>
-      {isCollapsed && (
+    );
+  }
+
+  if (isCollapsed) {
+    return (
+      <View>
+        {renderOptions(classes.filter(({ id }) => id === classId))}
         <Button
           label="Choose another class"
           variant="text"
           size="small"
           onPress={() => setIsCollapsed(false)}
         />
-      )}
-    </View>
+      </View>
+    );
+  }
+  return (
+    <SearchableItems items={classes} subject="classes" filterItems={filterClasses}>
+      {renderOptions}
+    </SearchableItems>
   );
 }
 

@@ -1,13 +1,11 @@
 import SquareSlash from 'lucide-react-native/icons/square-slash';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useListQuickRepliesQuery } from '../../../api/replyToolsApi';
 import { QueryContent } from '../../../components/QueryContent';
-import { SearchField } from '../../../components/SearchField';
+import { SearchableItems } from '../../../components/SearchableItems';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
-import { Text } from '../../../components/Text';
 import { collapseWhitespace } from '../collapseWhitespace';
 import { filterQuickReplies } from '../quickReplySearch';
 import { EditablePicker, EditableRow } from './EditablePicker';
@@ -20,34 +18,29 @@ const EMPTY_STATE = {
 };
 
 function QuickReplyList({ quickReplies, onChoose, onEdit }) {
-  const [search, setSearch] = useState('');
-  const matches = filterQuickReplies(quickReplies, search);
   return (
-    <>
-      <SearchField
-        label="Search quick replies"
-        value={search}
-        onChangeText={setSearch}
-        style={styles.search}
-      />
-      {matches.map((quickReply) => (
-        <EditableRow
-          key={quickReply.id}
-          row={SheetRow}
-          item={quickReply}
-          label={`/${quickReply.shortcut}`}
-          labelColor="primary"
-          description={collapseWhitespace(quickReply.body)}
-          onPress={() => onChoose(quickReply)}
-          onEdit={onEdit}
-        />
-      ))}
-      {matches.length === 0 && (
-        <Text color="textSecondary" align="center" style={styles.noMatch}>
-          No quick reply matches.
-        </Text>
-      )}
-    </>
+    <SearchableItems
+      items={quickReplies}
+      subject="quick replies"
+      filterItems={filterQuickReplies}
+      minItemCount={1}
+      searchStyle={styles.search}
+    >
+      {(matches) =>
+        matches.map((quickReply) => (
+          <EditableRow
+            key={quickReply.id}
+            row={SheetRow}
+            item={quickReply}
+            label={`/${quickReply.shortcut}`}
+            labelColor="primary"
+            description={collapseWhitespace(quickReply.body)}
+            onPress={() => onChoose(quickReply)}
+            onEdit={onEdit}
+          />
+        ))
+      }
+    </SearchableItems>
   );
 }
 
@@ -74,4 +67,4 @@ export function QuickRepliesSheet({ isOpen, onInsert, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ search: { marginBottom: 8 }, noMatch: { paddingVertical: 24 } });
+const styles = StyleSheet.create({ search: { marginBottom: 8 } });

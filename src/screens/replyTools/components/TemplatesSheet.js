@@ -1,23 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useListTemplatesQuery } from '../../../api/replyToolsApi';
 import { Badge } from '../../../components/Badge';
 import { QueryContent } from '../../../components/QueryContent';
+import { SearchableItems } from '../../../components/SearchableItems';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { selectIsAdmin } from '../../../store/directory/selectors';
 import { collapseWhitespace } from '../collapseWhitespace';
+import { filterTemplates } from '../templateSearch';
 import { TemplateFillForm } from './TemplateFillForm';
+
+function TemplateList({ templates, onChoose }) {
+  const hasSeveralLanguages = new Set(templates.map(({ language }) => language)).size > 1;
+  return (
+    <SearchableItems
+      items={templates}
+      subject="templates"
+      filterItems={filterTemplates}
+      searchStyle={styles.search}
+    >
+      {(matches) =>
+        matches.map((template) => (
+          <SheetRow
+            key={template.id}
+            icon={LayoutTemplate}
+            label={template.name}
+            description={collapseWhitespace(template.bodyText)}
+            trailing={hasSeveralLanguages && <Badge label={template.language} />}
+            hasChevron
+            onPress={() => onChoose(template)}
+          />
+        ))
+      }
+    </SearchableItems>
+  );
+}
 
 function TemplatePicker({ conversation, onManage, onSent }) {
   const isAdmin = useSelector(selectIsAdmin);
   const query = useListTemplatesQuery();
   const [chosenTemplate, setChosenTemplate] = useState(null);
   const approvedTemplates = query.data?.filter(({ approved }) => approved);
-  const hasSeveralLanguages = new Set(approvedTemplates?.map(({ language }) => language)).size > 1;
 
   if (chosenTemplate) {
     const showList = () => setChosenTemplate(null);
@@ -40,19 +68,7 @@ function TemplatePicker({ conversation, onManage, onSent }) {
   };
   return (
     <QueryContent query={query} items={approvedTemplates} subject="templates" emptyState={emptyState}>
-      {(templates) =>
-        templates.map((template) => (
-          <SheetRow
-            key={template.id}
-            icon={LayoutTemplate}
-            label={template.name}
-            description={collapseWhitespace(template.bodyText)}
-            trailing={hasSeveralLanguages && <Badge label={template.language} />}
-            hasChevron
-            onPress={() => setChosenTemplate(template)}
-          />
-        ))
-      }
+      {(templates) => <TemplateList templates={templates} onChoose={setChosenTemplate} />}
     </QueryContent>
   );
 }
@@ -71,3 +87,5 @@ export function TemplatesSheet({ isOpen, conversation, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ search: { marginBottom: 8 } });

@@ -1,4 +1,3 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../../components/Button';
@@ -19,5 +18,5 @@ export function SignOutButton() {
     if (await confirm(SIGN_OUT_CONFIRMATION)) dispatch(signOut());
   }
 
-  return <Button label="Sign out" icon={LogOut} variant="text" size="small" onPress={confirmSignOut} />;
+  return <Button label="Sign out" variant="danger" size="small" onPress={confirmSignOut} />;
 }

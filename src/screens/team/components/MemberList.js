@@ -6,13 +6,18 @@ import { Card, RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ScreenScrollView } from '../../../components/Screen';
+import { createTextFilter, SearchableItems } from '../../../components/SearchableItems';
 import { Section } from '../../../components/Section';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectMembers } from '../../../store/directory/selectors';
-import { AVATAR_SIZE, MemberRow } from './MemberRow';
+import { AVATAR_SIZE } from './MemberAvatar';
+import { MemberRow } from './MemberRow';
 
-function MemberSection({ title, members, onSelect }) {
+const filterMembers = createTextFilter(({ name, email }) => `${name} ${email}`);
+
+function MemberSection({ title, status, team, onSelect }) {
+  const members = team.filter((member) => member.status === status);
   if (members.length === 0) return null;
   return (
     <Section title={`${title} · ${members.length}`}>
@@ -44,13 +49,18 @@ export function MemberList({ onSelect, onInvite }) {
     );
   }
 
-  const activeMembers = members.filter(({ status }) => status === 'active');
-  const invitedMembers = members.filter(({ status }) => status === 'invited');
+  const team = members.filter(({ status }) => status !== 'removed');
   return (
     <ScreenScrollView>
-      <MemberSection title="Members" members={activeMembers} onSelect={onSelect} />
-      <MemberSection title="Invited" members={invitedMembers} onSelect={onSelect} />
-      {activeMembers.length + invitedMembers.length === 1 && (
+      <SearchableItems items={team} subject="members" filterItems={filterMembers}>
+        {(matches) => (
+          <>
+            <MemberSection title="Members" status="active" team={matches} onSelect={onSelect} />
+            <MemberSection title="Invited" status="invited" team={matches} onSelect={onSelect} />
+          </>
+        )}
+      </SearchableItems>
+      {team.length === 1 && (
         <Card>
           <EmptyState
             icon={UserRoundPlus}

@@ -1,18 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { selectMemberId } from '../../../store/session/selectors';
 import { ROLES } from '../roles';
+import { MemberAvatar } from './MemberAvatar';
 
-export const AVATAR_SIZE = 40;
-
-export function MemberRow({ member: { id, name, email, role, status }, onPress }) {
+export function MemberRow({ member, onPress }) {
+  const { id, name, email, role } = member;
   const isSelf = useSelector(selectMemberId) === id;
-  const ownTone = isSelf ? 'primary' : undefined;
   return (
     <Touchable
       label={`${name}, ${ROLES[role].label}`}
@@ -21,7 +19,7 @@ export function MemberRow({ member: { id, name, email, role, status }, onPress }
       onPress={onPress}
       style={styles.row}
     >
-      <Avatar name={name} size={AVATAR_SIZE} tone={status === 'invited' ? 'neutral' : ownTone} />
+      <MemberAvatar member={member} />
       <View style={styles.texts}>
         <View style={styles.nameLine}>
           <Text weight="medium" numberOfLines={1} style={styles.texts}>

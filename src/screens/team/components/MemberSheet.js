@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectActiveMembers, selectMembersById } from '../../../store/directory/selectors';
 import { useMemberActions } from '../hooks/useMemberActions';
+import { MemberSummary } from './MemberSummary';
 import { RolePicker } from './RolePicker';
 
 const LAST_ADMIN_NOTICE =
@@ -21,9 +22,7 @@ function MemberActions({ member, onDone }) {
 
   return (
     <View style={styles.content}>
-      <Text color="textSecondary" selectable>
-        {isInvited ? `${member.email} hasn't signed in yet.` : member.email}
-      </Text>
+      <MemberSummary member={member} />
       <RolePicker
         value={actions.role}
         disabled={!isOnline || isLastAdmin || actions.isChangingRole}
@@ -58,7 +57,11 @@ function MemberActions({ member, onDone }) {
 export function MemberSheet({ isOpen, memberId, onClose }) {
   const member = useSelector(selectMembersById)[memberId];
   return (
-    <Sheet isOpen={isOpen} title={member?.name} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={member?.status === 'invited' ? 'Invitation' : 'Team member'}
+      onClose={onClose}
+    >
       {member && <MemberActions member={member} onDone={onClose} />}
     </Sheet>
   );

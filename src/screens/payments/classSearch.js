@@ -1,0 +1,3 @@
+import { createTextFilter } from '../../components/SearchableItems';
+
+export const filterClasses = createTextFilter(({ title }) => title);
