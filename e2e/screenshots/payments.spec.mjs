@@ -7,6 +7,7 @@ import {
   openTab,
 } from '../support/app.mjs';
 import { restartOffline } from '../support/offline.mjs';
+import { expect } from '../support/fixtures.mjs';
 import { fillCustomAmount, openPaymentSheet } from '../support/payments.mjs';
 import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
@@ -37,6 +38,7 @@ defineScreenshots('payment links', async ({ page, themeName, capture }) => {
   await getButton(sheet, /^Send link/).click();
   await getButton(sheet, /^Retry link/).waitFor();
   await capture('payment-link-retry');
+  await expect(getButton(sheet, /^Retry link/)).toBeInViewport({ ratio: 1 });
   await page.unrouteAll();
   await getButton(sheet, /^Retry link/).click();
   await sheet.waitFor({ state: 'hidden' });
@@ -121,4 +123,6 @@ defineScreenshots('classes', async ({ page, themeName, capture }) => {
   await getButton(page, 'Create class').click();
   await page.getByText('A studio can have 200 classes').waitFor();
   await capture('class-limit');
+  await page.context().setOffline(true);
+  await capture('class-form-offline');
 });

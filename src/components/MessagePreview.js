@@ -28,7 +28,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   bubble: {
-    maxWidth: '92%',
     paddingHorizontal: 13,
     paddingVertical: 8,
     borderRadius: radius.bubble,

@@ -2,7 +2,7 @@ import { createContext, use, useEffect } from 'react';
 
 import { DISCARD_CONFIRMATION } from './ConfirmProvider';
 
-/** `{setDiscardConfirmation}` inside a sheet, and null outside. */
+/** `{setDiscardConfirmation, scrollToEnd}` inside a sheet, and null outside. */
 export const SheetContext = createContext(null);
 
 /** Call in a sheet's content: while `isDirty`, closing the sheet asks the memoized `confirmation` first. */

@@ -28,7 +28,10 @@ export function SheetPanel({ isOpen, isActive, title, onClose, children }) {
   const titleRef = useRef(null);
   const { scrollViewRef, contentRef, scrollToFocusedInput } = useFocusedInputScroll();
   const [discardConfirmation, setDiscardConfirmation] = useState(null);
-  const context = useMemo(() => ({ setDiscardConfirmation }), []);
+  const context = useMemo(
+    () => ({ setDiscardConfirmation, scrollToEnd: () => scrollViewRef.current?.scrollToEnd() }),
+    [scrollViewRef],
+  );
   const isHidden = isOpen && !isActive;
 
   // Once `isOpen` is false, the caller may have opened another sheet, which `onClose` would close.

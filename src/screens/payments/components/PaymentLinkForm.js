@@ -1,9 +1,11 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SheetContext } from '../../../components/SheetContext';
 import { FormField } from '../../../components/TextField';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsBefore } from '../../../hooks/useServerTime';
@@ -25,6 +27,17 @@ const DESCRIPTION_RULES = buildTextRules('Say what the payment is for.', 200);
 function formatSendLabel(terms, canRetry, studio) {
   if (!terms) return 'Send link';
   return `${canRetry ? 'Retry' : 'Send'} link for ${formatAmount(terms.amountMinor, studio)}`;
+}
+
+/** In a full-height sheet the message pushes the Retry button off the screen, so the sheet scrolls after it. */
+function SendError({ message, canRetry }) {
+  const { scrollToEnd } = use(SheetContext);
+  if (!message) return null;
+  return (
+    <View onLayout={canRetry ? scrollToEnd : undefined}>
+      <InlineError message={message} />
+    </View>
+  );
 }
 
 export function PaymentLinkForm({ studio, conversation, openSheet, onClose }) {
@@ -58,7 +71,10 @@ export function PaymentLinkForm({ studio, conversation, openSheet, onClose }) {
       <LinkPreview conversation={conversation} terms={terms} studio={studio} />
       {isWindowOpen && !isRefusedByWindow ? (
         <>
-          <InlineError message={isOnline ? errorMessage : "You're offline. Reconnect to send this link."} />
+          <SendError
+            message={isOnline ? errorMessage : "You're offline. Reconnect to send this link."}
+            canRetry={canRetry}
+          />
           <Button
             label={formatSendLabel(terms, canRetry, studio)}
             isLoading={isSending}

@@ -68,6 +68,19 @@ test("the studio's first class does not replace an amount that is being typed", 
   expect(screen.getByRole('button', { name: 'Send link for €40.00' })).toBeOnTheScreen();
 });
 
+test('a cheaper class that arrives does not replace the preselected one', async () => {
+  const trialClass = { id: 'class-1', title: 'Trial class', priceMinor: 2500 };
+  const listClasses = jest.fn().mockReturnValue(buildPage([trialClass]));
+  const server = await openPaymentSheet({ 'GET /classes': listClasses });
+  listClasses.mockReturnValue(buildPage([{ id: 'class-2', title: 'Socks', priceMinor: 900 }, trialClass]));
+
+  server.sendEvent('resource.changed', { resource: 'classes', id: 'class-2' });
+  await advanceTime(1000);
+
+  expect(screen.getByRole('radio', { name: 'Socks, €9.00' })).not.toBeChecked();
+  expect(screen.getByRole('button', { name: 'Send link for €25.00' })).toBeOnTheScreen();
+});
+
 test('a long class list collapses to the chosen class', async () => {
   const classes = [1, 2, 3, 4, 5, 6].map((number) => ({
     id: `class-${number}`,

@@ -21,7 +21,9 @@ export function useLinkForm(studio) {
   const classesQuery = useListClassesQuery();
   const classes = classesQuery.data;
   const [chosenMode, setMode] = useState(null);
-  const [chosenClassId, setClassId] = useState(null);
+  const [classId, setClassId] = useState(null);
+  // Stored rather than derived, so that a cheaper class that arrives later does not replace the selection.
+  if (classId === null && classes?.length > 0) setClassId(classes[0].id);
   const { control, handleSubmit } = useForm({
     mode: 'onTouched',
     defaultValues: { amount: '', description: '' },
@@ -32,7 +34,6 @@ export function useLinkForm(studio) {
 
   // A first class that arrives while the member types must not replace the typed amount.
   const mode = chosenMode ?? (hasCustomInput || classes?.length === 0 ? 'custom' : 'class');
-  const classId = chosenClassId ?? classes?.[0]?.id;
   const isCustom = mode === 'custom';
   const terms = isCustom
     ? getCustomTerms(values, studio)
