@@ -21,7 +21,7 @@ export function ManagedListScreen({
   description,
   icon,
   query,
-  items,
+  items = query.data,
   filterItems,
   form: Form,
   children,
@@ -30,8 +30,15 @@ export function ManagedListScreen({
   const [editor, setEditor] = useState({ isOpen: false, item: undefined });
   const editItem = (item) => setEditor({ isOpen: true, item });
   const closeEditor = () => setEditor((current) => ({ ...current, isOpen: false }));
+  const [createdCount, setCreatedCount] = useState(0);
   const subject = title.toLowerCase();
   const createLabel = `New ${noun}`;
+
+  function handleSaved() {
+    closeEditor();
+    // A new key clears the search, which could hide the new item.
+    if (!editor.item) setCreatedCount((count) => count + 1);
+  }
 
   const createButton = (
     <IconButton
@@ -54,6 +61,11 @@ export function ManagedListScreen({
   return (
     <Screen header={<StackHeader title={title} action={createButton} />}>
       <ScreenScrollView>
+        {items?.length !== 0 && (
+          <Text variant="secondary" color="textSecondary">
+            {description}
+          </Text>
+        )}
         <QueryContent
           query={query}
           items={items}
@@ -62,19 +74,19 @@ export function ManagedListScreen({
           skeletonFrame={RowCard}
         >
           {(loadedItems) => (
-            <>
-              <Text variant="secondary" color="textSecondary">
-                {description}
-              </Text>
-              <SearchableItems items={loadedItems} subject={subject} filterItems={filterItems}>
-                {(matches) => children(matches, editItem)}
-              </SearchableItems>
-            </>
+            <SearchableItems
+              key={createdCount}
+              items={loadedItems}
+              subject={subject}
+              filterItems={filterItems}
+            >
+              {(matches) => children(matches, editItem)}
+            </SearchableItems>
           )}
         </QueryContent>
       </ScreenScrollView>
       <Sheet isOpen={editor.isOpen} title={editor.item ? `Edit ${noun}` : createLabel} onClose={closeEditor}>
-        <Form key={editor.item?.id} item={editor.item} onSaved={closeEditor} onDeleted={closeEditor} />
+        <Form key={editor.item?.id} item={editor.item} onSaved={handleSaved} onDeleted={closeEditor} />
       </Sheet>
     </Screen>
   );

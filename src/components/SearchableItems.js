@@ -35,7 +35,7 @@ export function SearchableItems({ items, subject, filterItems, minItemCount = 9,
         children(matches)
       ) : (
         <Text color="textSecondary" align="center" style={styles.noMatch}>
-          {`No ${subject} match. Try another word.`}
+          {`No ${subject} match your search.`}
         </Text>
       )}
     </>

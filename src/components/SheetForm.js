@@ -8,6 +8,9 @@ import { DISCARD_CONFIRMATION, useConfirm } from './ConfirmProvider';
 import { InlineError } from './InlineError';
 import { useSheetDiscardGuard } from './SheetContext';
 
+// The sheet covers the screen's offline banner.
+const OFFLINE_MESSAGE = 'No connection. Reconnect to finish this.';
+
 /**
  * The fields of a react-hook-form `form` in a sheet, with its buttons. When `onSubmit(values)` rejects with an
  * ApiError, the input stays. `duplicateError` is the `{name, message}` of the field that must be unique,
@@ -50,7 +53,7 @@ export function SheetForm({
   return (
     <View style={styles.form}>
       {children}
-      <InlineError message={errors.root?.message} />
+      <InlineError message={isOnline ? errors.root?.message : OFFLINE_MESSAGE} />
       <View style={styles.actions}>
         {onBack && <Button label="Back" variant="secondary" onPress={goBack} style={styles.action} />}
         {onDelete && (

@@ -1,4 +1,5 @@
 import SquareSlash from 'lucide-react-native/icons/square-slash';
+import { StyleSheet } from 'react-native';
 
 import { useListQuickRepliesQuery } from '../../api/replyToolsApi';
 import { RowCard } from '../../components/Card';
@@ -30,6 +31,7 @@ export function QuickRepliesScreen() {
               description={collapseWhitespace(quickReply.body)}
               hasChevron
               onPress={() => editItem(quickReply)}
+              style={styles.row}
             />
           ))}
         </RowCard>
@@ -37,3 +39,5 @@ export function QuickRepliesScreen() {
     </ManagedListScreen>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: 12 } });

@@ -27,6 +27,11 @@ export function fillTemplate(bodyText, values) {
     .join('');
 }
 
+/** The text on one line, with a blank for each variable. */
+export function summarizeTemplate(bodyText) {
+  return collapseWhitespace(bodyText.replace(PLACEHOLDER_PATTERN, '___'));
+}
+
 /** The words that lead up to variable `number`, such as "class is on …". */
 export function getVariableContext(bodyText, number) {
   const parts = bodyText.split(PLACEHOLDER_PATTERN);

@@ -4,6 +4,7 @@ import {
   getTemplateTextError,
   getVariableContext,
   parseLanguageCode,
+  summarizeTemplate,
 } from './templateText';
 
 test.each(['Tue\n18:00', 'Tue\t18:00', 'Tue     18:00', ' Tue 18:00 '])(
@@ -46,4 +47,8 @@ test.each([
   ['English', null],
 ])('language %j is read as %j', (text, expectedCode) => {
   expect(parseLanguageCode(text)).toBe(expectedCode);
+});
+
+test('a summary is one line with a blank for each variable', () => {
+  expect(summarizeTemplate('Hi {{1}},\nsee you on {{2}}.')).toBe('Hi ___, see you on ___.');
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, navigateTo, pressControl, renderApp } from '../../testing/renderApp';
 import { buildPage } from '../../testing/samples';
@@ -76,10 +76,21 @@ describe.each(LISTS)('$routeName', ({ routeName, path, buttons, fields, limit })
   });
 });
 
+test('a form says why it cannot be submitted offline', async () => {
+  const { services } = await renderApp();
+  await navigateTo('Tags');
+  await pressControl('button', 'New tag');
+
+  act(() => services.network.setValue(false));
+
+  expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create tag' })).toBeDisabled();
+});
+
 describe('search', () => {
   async function openClasses(titles) {
     const classes = titles.map((title) => ({ id: title, title, priceMinor: 2500 }));
-    await renderApp({ routes: { 'GET /classes': buildPage(classes) } });
+    await renderApp({ routes: { 'GET /classes': buildPage(classes), 'POST /classes': {} } });
     await navigateTo('Classes');
   }
 
@@ -101,6 +112,17 @@ describe('search', () => {
 
     expect(screen.getByText('Iniciação')).toBeOnTheScreen();
     expect(screen.queryByText(/^Level/)).toBeNull();
+  });
+
+  test('creating an item clears the search', async () => {
+    await searchClasses('level');
+    await pressControl('button', 'New class');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Barre');
+    fireEvent.changeText(screen.getByLabelText('Price'), '18');
+
+    await pressControl('button', 'Create class');
+
+    expect(screen.getByLabelText('Search classes')).toHaveDisplayValue('');
   });
 
   test('a search without a match says so', async () => {

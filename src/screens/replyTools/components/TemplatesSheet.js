@@ -11,8 +11,8 @@ import { SearchableItems } from '../../../components/SearchableItems';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { selectIsAdmin } from '../../../store/directory/selectors';
-import { collapseWhitespace } from '../collapseWhitespace';
 import { filterTemplates } from '../templateSearch';
+import { summarizeTemplate } from '../templateText';
 import { TemplateFillForm } from './TemplateFillForm';
 
 function TemplateList({ templates, onChoose }) {
@@ -30,7 +30,7 @@ function TemplateList({ templates, onChoose }) {
             key={template.id}
             icon={LayoutTemplate}
             label={template.name}
-            description={collapseWhitespace(template.bodyText)}
+            description={summarizeTemplate(template.bodyText)}
             trailing={hasSeveralLanguages && <Badge label={template.language} />}
             hasChevron
             onPress={() => onChoose(template)}
