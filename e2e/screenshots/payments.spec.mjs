@@ -32,7 +32,11 @@ defineScreenshots('payment links', async ({ page, themeName, capture }) => {
   await fillCustomAmount(sheet, '1,250', '');
   await page.keyboard.press('Tab');
   await capture('payment-link-invalid');
-  await fillCustomAmount(sheet, '1250', 'Private group class for six, ten Friday mornings');
+  await fillCustomAmount(
+    sheet,
+    '1250',
+    'Private group class for six, ten Friday mornings from February, with grip socks and towels',
+  );
   await capture('payment-link-preview');
   (await holdRequests(page, /^\/payments\/links/))();
   await getButton(sheet, /^Send link/).click();
