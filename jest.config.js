@@ -36,8 +36,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
-  // A worker's heap otherwise grows past 1 GB, and freeing it takes longer than the 500 ms that Jest allows for an exit.
-  workerIdleMemoryLimit: '300MB',
+  // A worker's heap otherwise grows past 1 GB, and freeing it can take longer than the 500 ms that Jest allows for an exit.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createProject('ios', ['**/*.test.js']),
     // The store, the realtime code and the utilities do not depend on the platform, so they run once.

@@ -28,6 +28,7 @@ defineScreenshots('inbox', async ({ page, themeName, capture }) => {
   await capture('inbox-undo-above-sheet');
   await getButton(page, 'Undo').waitFor({ state: 'hidden' });
   await getButton(page, 'Close').click();
+  await chooseFilter(page, 'All');
   await page.getByRole('searchbox').fill('07700 900-10');
   await capture('inbox-search-phone');
   await page.getByRole('searchbox').fill('nobody');
