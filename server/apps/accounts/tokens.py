@@ -53,12 +53,16 @@ def verify_token(encoded_token: str) -> TokenClaims:
     )
 
 
+def query_current_members() -> QuerySet[Member]:
+    return Member.objects.exclude(status=Member.Status.REMOVED)
+
+
 @compile_query()
 def list_session_members(*, member_id: UUID, access_version: int, session_id: UUID) -> QuerySet[Member]:
     session = AuthSession.objects.filter(id=session_id)
-    return Member.objects.filter(
+    return query_current_members().filter(
         id=member_id, access_version=access_version, user_id__in=session.values("user_id")
-    ).exclude(status=Member.Status.REMOVED)
+    )
 
 
 def find_member(claims: TokenClaims) -> Member | None:
@@ -67,3 +71,18 @@ def find_member(claims: TokenClaims) -> Member | None:
         member_id=claims.member_id, access_version=claims.access_version, session_id=claims.session_id
     )
     return members[0] if members else None
+
+
+def find_token_members(encoded_tokens: set[str]) -> dict[str, Member]:
+    """Return the member of each token that `decode_token` and `find_member` accept, in two queries."""
+    claims_by_token = {token: claims for token in encoded_tokens if (claims := decode_token(token))}
+    members = query_current_members().in_bulk({claims.member_id for claims in claims_by_token.values()})
+    sessions = AuthSession.objects.filter(id__in={claims.session_id for claims in claims_by_token.values()})
+    user_ids = dict(sessions.values_list("id", "user_id"))
+    return {
+        token: member
+        for token, claims in claims_by_token.items()
+        if (member := members.get(claims.member_id))
+        and member.access_version == claims.access_version
+        and member.user_id == user_ids.get(claims.session_id)
+    }
