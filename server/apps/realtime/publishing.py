@@ -1,8 +1,9 @@
-"""Publishing never blocks or fails its caller: clients detect a lost event by the gap in the sequence."""
+"""Publishing never fails its caller: clients detect a lost event by the gap in the sequence."""
 
 import asyncio
 import json
 import logging
+from concurrent.futures import wait
 from functools import cache
 from threading import Thread
 from typing import Any
@@ -15,6 +16,7 @@ from django.db import transaction
 logger = logging.getLogger(__name__)
 
 PUBLISH_TIMEOUT_SECONDS = 5
+MAX_CALLER_WAIT_SECONDS = 1
 
 Frame = dict[str, Any]
 
@@ -45,7 +47,9 @@ async def send_to_studio(studio_id: UUID, event: dict[str, Any]) -> None:
 
 
 def publish_event(studio_id: UUID, event: dict[str, Any]) -> None:
-    asyncio.run_coroutine_threadsafe(send_to_studio(studio_id, event), get_publisher_loop())
+    future = asyncio.run_coroutine_threadsafe(send_to_studio(studio_id, event), get_publisher_loop())
+    # Without this backpressure, busy request threads would starve the publisher and build a backlog.
+    wait([future], timeout=MAX_CALLER_WAIT_SECONDS)
 
 
 def publish_frames(*, studio_id: UUID, frames: list[Frame]) -> None:
