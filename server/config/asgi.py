@@ -1,3 +1,4 @@
+import gc
 import os
 
 import django
@@ -19,3 +20,8 @@ application = ProtocolTypeRouter(
         "websocket": URLRouter([path("ws", StudioConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )
+
+# A full garbage collection stalls a process with 1,000 sockets for 300 ms, and the default threshold of 700
+# would start one every 15 s under load. Frozen objects, here the imported modules, are never scanned.
+gc.freeze()
+gc.set_threshold(10_000)

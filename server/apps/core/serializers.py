@@ -9,11 +9,15 @@ from rest_framework import serializers
 from apps.core.text import collapse_whitespace, sanitize_text
 
 
+@cache
+def get_shared_serializer(serializer_class: type[serializers.Serializer]) -> serializers.Serializer:
+    """Return an instance without data or context. Each new one would copy all of its fields."""
+    return serializer_class()
+
+
 def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> dict[str, Any]:
     """Return the validated values of `data`, keyed by each field's `source`, or raise a 400."""
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_shared_serializer(serializer_class).run_validation(data))
 
 
 def format_timestamp(timestamp: datetime) -> str:
@@ -38,7 +42,7 @@ def build_field_readers(
             attrgetter(str(field.source)) if field.source != "*" else lambda row: row,
             field.to_representation,
         )
-        for name, field in serializer_class().fields.items()
+        for name, field in get_shared_serializer(serializer_class).fields.items()
     ]
 
 
