@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
+from apps.accounts.models import Studio
 from apps.contacts.models import MAX_NAME_LENGTH, Contact, Lead
 from apps.contacts.phones import build_phone_key
 from apps.contacts.services.leads import add_contact_change, adjust_stage_count, set_archived
@@ -20,14 +21,19 @@ def create_contact_records(events: StudioEvents, *, contact: Contact, source: st
     lead = Lead.objects.create(studio_id=events.studio_id, contact=contact, source=source)
     adjust_stage_count(events, lead.stage, 1)
     add_contact_change(events, contact)
-    return Conversation(studio_id=events.studio_id, contact=contact)
+    [studio] = list_studios(studio_id=events.studio_id)
+    return Conversation(studio=studio, contact=contact)
 
 
 @compile_query(select_related=["contact", "studio"])
 def list_conversations_by_phone(*, studio_id: UUID, phone_key: str) -> QuerySet[Conversation]:
-    return Conversation.for_studio(studio_id).filter(
-        contact__studio_id=studio_id, contact__phone_key=phone_key
-    )
+    # With a condition on the conversation's studio too, PostgreSQL scans the conversations of a small studio.
+    return Conversation.objects.filter(contact__studio_id=studio_id, contact__phone_key=phone_key)
+
+
+@compile_query()
+def list_studios(*, studio_id: UUID) -> QuerySet[Studio]:
+    return Studio.objects.filter(id=studio_id)
 
 
 def find_or_create_conversation(
