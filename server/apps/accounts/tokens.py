@@ -8,6 +8,7 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from apps.accounts.models import AuthSession, Member
+from apps.accounts.queries import query_current_members
 from apps.core.compiled_queries import compile_query
 
 
@@ -51,10 +52,6 @@ def verify_token(encoded_token: str) -> TokenClaims:
         access_version=token["accessVersion"],
         expiry_timestamp=token["exp"],
     )
-
-
-def query_current_members() -> QuerySet[Member]:
-    return Member.objects.exclude(status=Member.Status.REMOVED)
 
 
 @compile_query()

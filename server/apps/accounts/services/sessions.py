@@ -5,6 +5,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from apps.accounts.models import AuthSession, Member, User
+from apps.accounts.queries import query_current_members
 from apps.accounts.services.studios import normalize_email
 from apps.accounts.tokens import issue_token
 from apps.core.errors import NotFoundError
@@ -20,7 +21,7 @@ class NoInvitationError(NotFoundError):
 
 
 def list_memberships(user_id: UUID) -> QuerySet[Member]:
-    memberships = Member.objects.filter(user_id=user_id).exclude(status=Member.Status.REMOVED)
+    memberships = query_current_members().filter(user_id=user_id)
     return memberships.select_related("studio").order_by("created_at", "id")
 
 

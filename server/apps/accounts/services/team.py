@@ -1,11 +1,10 @@
 from contextlib import suppress
 from uuid import UUID
 
-from django.db.models import QuerySet
-
 from apps.accounts.emails import EmailError, send_invitation
 from apps.accounts.limits import verify_row_limit
 from apps.accounts.models import AuthSession, Member
+from apps.accounts.queries import query_team
 from apps.accounts.services.sessions import delete_sessions, list_memberships
 from apps.accounts.services.studios import create_invitation
 from apps.conversations.models import Conversation
@@ -33,10 +32,6 @@ def verify_admin(actor: Member) -> None:
 def verify_not_last_admin(member: Member) -> None:
     if list_admin_ids(member.studio_id) == {member.id}:
         raise ConflictError(f"Member with id={member.id} is the only active admin.", code="last_admin")
-
-
-def query_team(studio_id: UUID) -> QuerySet[Member]:
-    return Member.for_studio(studio_id).exclude(status=Member.Status.REMOVED)
 
 
 def get_team_member(studio_id: UUID, member_id: UUID) -> Member:

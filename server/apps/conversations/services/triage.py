@@ -1,7 +1,7 @@
 from typing import TypedDict
 from uuid import UUID
 
-from apps.accounts.models import Member
+from apps.accounts.queries import query_team
 from apps.conversations.models import Conversation, Message
 from apps.conversations.queries import query_conversations
 from apps.conversations.services.versioning import save_conversation, save_conversations
@@ -47,7 +47,7 @@ def update_conversations(
 
 def verify_references(studio_id: UUID, changes: ConversationChanges) -> None:
     if assignee_id := changes.get("assignee_id"):
-        get_or_raise(Member.for_studio(studio_id).exclude(status=Member.Status.REMOVED), assignee_id)
+        get_or_raise(query_team(studio_id), assignee_id)
     if tag_ids := set(changes.get("add_tag_ids", [])):
         known_ids = Tag.for_studio(studio_id).filter(id__in=tag_ids).values_list("id", flat=True)
         if unknown_ids := tag_ids - set(known_ids):
