@@ -1,8 +1,9 @@
 import pytest
 from django.apps import apps
-from django.db import connection
+from django.db import close_old_connections, connection
 
 from apps.accounts.models import Member
+from apps.realtime.stream_states import batch_executor
 from testing.api import create_api_client
 from testing.factories import create_conversation, create_member, create_test_studio
 
@@ -14,6 +15,8 @@ def transactional_db(django_db_setup, django_db_blocker):
     """Replace pytest-django's fixture: transactions still commit, but DELETE is much faster than TRUNCATE."""
     with django_db_blocker.unblock():
         yield
+        # WebsocketCommunicator disables the closing of connections in database_sync_to_async.
+        batch_executor.submit(close_old_connections).result()
         tables = {model._meta.db_table for model in apps.get_models(include_auto_created=True)}
         with connection.cursor() as cursor:
             cursor.execute("".join(f'DELETE FROM "{table}";' for table in tables))

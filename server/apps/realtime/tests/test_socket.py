@@ -7,11 +7,9 @@ import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
-from django.db import close_old_connections
 
 from apps.accounts.models import Member
 from apps.realtime.consumers import HEARTBEAT_INTERVAL_SECONDS
-from apps.realtime.stream_states import batch_executor
 from config.asgi import application
 from testing.api import post_inbound_message
 
@@ -36,8 +34,6 @@ async def open_socket():
         if not socket.future.done():
             await socket.disconnect(timeout=TIMEOUT_SECONDS)
     await get_channel_layer().flush()
-    # WebsocketCommunicator disables the closing of connections in database_sync_to_async.
-    batch_executor.submit(close_old_connections).result()
 
 
 @pytest.fixture
