@@ -1,6 +1,8 @@
 from django.urls import include, path
 
+# Django tries the patterns in order, so the most frequent request is first.
 urlpatterns = [
+    path("", include("apps.webhooks.urls")),
     path("", include("apps.core.urls")),
     path("", include("apps.accounts.urls")),
     path("", include("apps.conversations.urls")),
@@ -13,7 +15,6 @@ urlpatterns = [
     path("", include("apps.assistant.urls")),
     path("", include("apps.notifications.urls")),
     path("", include("apps.metrics.urls")),
-    path("", include("apps.webhooks.urls")),
 ]
 
 handler400 = "apps.core.views.respond_bad_request"

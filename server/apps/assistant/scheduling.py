@@ -6,6 +6,7 @@ from apps.assistant.tasks import process_assistant_request
 from apps.conversations.models import Message
 from apps.core.clock import get_current_time
 from apps.core.queueing import enqueue_on_commit
+from apps.core.row_writes import save_row
 from apps.realtime.events import StudioEvents
 
 DEBOUNCE_DELAY = timedelta(seconds=2)
@@ -27,7 +28,7 @@ def schedule_assistant_reply(events: StudioEvents, message: Message) -> None:
     request.due_at = get_current_time() + DEBOUNCE_DELAY
     request.expires_at = request.due_at + AUTOMATIC_TIMEOUT
     request.is_claimed = False
-    request.save()
+    save_row(request)
     enqueue_on_commit(
         process_assistant_request,
         str(request.id),

@@ -1,31 +1,26 @@
 """Compile a queryset to SQL once, for the queries that every request or inbound message runs.
 
-Building and compiling a queryset takes several times longer than PostgreSQL takes to answer it.
+Building a queryset, compiling it and planning its SQL each take longer than PostgreSQL takes to answer it.
 """
 
 from collections.abc import Callable, Iterator, Sequence
-from dataclasses import dataclass
 from functools import cache, reduce, wraps
 from inspect import signature
 from typing import Any, ParamSpec
 
-from django.db import connection, models
+from django.db import DEFAULT_DB_ALIAS, connection, models
 from django.db.models.expressions import RawSQL
 
-from apps.core.models import ModelT
+from apps.core.models import ModelT, list_stored_fields
+from apps.core.prepared_statements import execute_prepared
 
 Parameters = ParamSpec("Parameters")
-
-
-@dataclass(frozen=True)
-class Placeholder:
-    parameter_name: str
 
 
 def compile_query(
     *, select_related: Sequence[str] = ()
 ) -> Callable[[Callable[Parameters, models.QuerySet[ModelT]]], Callable[Parameters, list[ModelT]]]:
-    """Turn a function that builds a queryset into one that returns its rows.
+    """Turn a function that builds a queryset into one that returns its rows, by `execute_prepared`.
 
     The function runs once, with an SQL expression for each of its keyword-only parameters. So it must not
     branch on a parameter or read the clock. `select_related` lists non-null relations, each after its
@@ -35,15 +30,16 @@ def compile_query(
     def decorate(
         build_queryset: Callable[Parameters, models.QuerySet[ModelT]],
     ) -> Callable[Parameters, list[ModelT]]:
+        names = list(signature(build_queryset).parameters)
+
         @cache
         def get_statement() -> Statement:
-            names = signature(build_queryset).parameters
-            expressions = {name: RawSQL("%s", [Placeholder(name)]) for name in names}
+            expressions = {name: RawSQL(f"${number}", []) for number, name in enumerate(names, start=1)}
             return Statement(build_queryset(**expressions), select_related)  # type: ignore[call-arg, arg-type]
 
         @wraps(build_queryset)
         def list_rows(*_: Parameters.args, **arguments: Parameters.kwargs) -> list[ModelT]:
-            return get_statement().execute(arguments)
+            return get_statement().execute([arguments[name] for name in names])
 
         return list_rows
 
@@ -65,16 +61,12 @@ class Statement:
         columns = list(self.reader.field_names)
         for path, reader in self.related_readers.items():
             columns += [f"{path}__{field_name}" for field_name in reader.field_names]
-        self.sql, self.parameters = queryset.values_list(*columns).query.sql_with_params()
+        sql, constants = queryset.values_list(*columns).query.sql_with_params()
+        # Constants become literals, so that a plan for any parameters can use a partial index.
+        self.sql = connection.ops.compose_sql(sql, constants)  # type: ignore[attr-defined]
 
-    def execute(self, arguments: dict[str, Any]) -> list[Any]:
-        parameters = [
-            arguments[value.parameter_name] if isinstance(value, Placeholder) else value
-            for value in self.parameters
-        ]
-        with connection.cursor() as cursor:
-            cursor.execute(self.sql, parameters)
-            return [self.read_row(iter(row)) for row in cursor.fetchall()]
+    def execute(self, parameters: list[Any]) -> list[Any]:
+        return [self.read_row(iter(row)) for row in execute_prepared(self.sql, parameters)]
 
     def read_row(self, values: Iterator[Any]) -> models.Model:
         instance = self.reader.read_instance(values)
@@ -89,7 +81,7 @@ class InstanceReader:
 
     def __init__(self, model: Any):
         self.model = model
-        fields = [field for field in model._meta.concrete_fields if not field.generated]
+        fields = list_stored_fields(model)
         self.field_names = [field.attname for field in fields]
         self.converters = [getattr(field, "from_db_value", None) for field in fields]
 
@@ -99,4 +91,4 @@ class InstanceReader:
             convert(value, None, connection) if convert else value
             for convert, value in zip(self.converters, values, strict=False)
         ]
-        return self.model.from_db(connection.alias, self.field_names, converted_values)
+        return self.model.from_db(DEFAULT_DB_ALIAS, self.field_names, converted_values)

@@ -1,5 +1,6 @@
 import uuid
-from typing import Self, TypeVar
+from functools import cache
+from typing import Any, Self, TypeVar
 
 from django.db import models
 
@@ -40,3 +41,9 @@ def get_or_raise(queryset: models.QuerySet[ModelT], object_id: uuid.UUID) -> Mod
     if instance is None:
         raise NotFoundError(f"{queryset.model.__name__} with id={object_id} does not exist.")
     return instance
+
+
+@cache
+def list_stored_fields(model: Any) -> list[Any]:
+    """Return the fields of `model` that have a column, without those that the database generates."""
+    return [field for field in model._meta.concrete_fields if not field.generated]

@@ -20,6 +20,10 @@ def validate_input(serializer_class: type[serializers.Serializer], data: Any) ->
     return dict(get_shared_serializer(serializer_class).run_validation(data))
 
 
+def serialize_entity(serializer_class: type[serializers.Serializer], instance: Any) -> dict[str, Any]:
+    return get_shared_serializer(serializer_class).to_representation(instance)
+
+
 def format_timestamp(timestamp: datetime) -> str:
     return timestamp.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 

@@ -3,11 +3,12 @@ from contextlib import contextmanager
 from typing import Any
 from uuid import UUID
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.db.models import QuerySet
 
 from apps.core.compiled_queries import compile_query
 from apps.core.errors import NotFoundError
+from apps.core.prepared_statements import execute_prepared
 from apps.realtime.models import StudioSequence
 from apps.realtime.publishing import Frame, publish_frames
 
@@ -69,12 +70,8 @@ def list_counters(*, studio_id: UUID) -> QuerySet[StudioSequence]:
 
 def advance_counter(counter: StudioSequence, value: int) -> bool:
     """Store `value`, and return False instead if the row has changed since `counter` was read."""
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "UPDATE realtime_studiosequence SET value = %s WHERE studio_id = %s AND value = %s",
-            [value, counter.studio_id, counter.value],
-        )
-        return cursor.rowcount == 1
+    sql = "UPDATE realtime_studiosequence SET value = $1 WHERE studio_id = $2 AND value = $3 RETURNING value"
+    return bool(execute_prepared(sql, [value, counter.studio_id, counter.value]))
 
 
 def get_committed_sequence(studio_id: UUID) -> int:

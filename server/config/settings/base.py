@@ -47,10 +47,11 @@ TIME_ZONE = "UTC"
 USE_I18N = False
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-}
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
+    # Applies only to apps.core.prepared_statements.
+    prepare_threshold=0,
+)
 
 _email = env.email_url("EMAIL_URL")
 EMAIL_HOST = _email["EMAIL_HOST"]

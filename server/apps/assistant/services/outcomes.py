@@ -4,12 +4,12 @@ from apps.assistant.models import AssistantRequest
 from apps.conversations.models import Conversation, Message
 from apps.conversations.services.triage import flag_conversation
 from apps.core.clock import get_current_time
+from apps.core.row_writes import save_row
 from apps.realtime.events import StudioEvents
 
 Reason = AssistantRequest.Reason
 Status = AssistantRequest.Status
 
-OUTCOME_FIELDS = ["status", "reason", "finished_at", "message", "learning", "offered_class_id"]
 SKIP_REASONS = {
     Reason.NOTHING_TO_ANSWER,
     Reason.ALREADY_ANSWERED,
@@ -25,7 +25,7 @@ def publish_request(events: StudioEvents, request: AssistantRequest) -> None:
 def finish_request(events: StudioEvents, request: AssistantRequest, status: str) -> None:
     request.status = status
     request.finished_at = get_current_time()
-    request.save(update_fields=OUTCOME_FIELDS)
+    save_row(request)
     if not request.is_automatic or status == Status.DECLINED:
         publish_request(events, request)
 

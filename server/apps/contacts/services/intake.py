@@ -8,6 +8,7 @@ from apps.contacts.phones import build_phone_key
 from apps.contacts.services.leads import add_contact_change, adjust_stage_count, set_archived
 from apps.conversations.models import Conversation
 from apps.core.compiled_queries import compile_query
+from apps.core.row_writes import save_row
 from apps.core.text import collapse_whitespace
 from apps.realtime.events import StudioEvents
 
@@ -17,8 +18,9 @@ INBOUND_SOURCE = "chat"
 def create_contact_records(events: StudioEvents, *, contact: Contact, source: str) -> Conversation:
     """Insert `contact` and its lead. The caller inserts the returned conversation by `save_conversation`."""
     contact.phone_key = build_phone_key(contact.phone)
-    contact.save(force_insert=True)
-    lead = Lead.objects.create(studio_id=events.studio_id, contact=contact, source=source)
+    save_row(contact)
+    lead = Lead(studio_id=events.studio_id, contact=contact, source=source)
+    save_row(lead)
     adjust_stage_count(events, lead.stage, 1)
     add_contact_change(events, contact)
     [studio] = list_studios(studio_id=events.studio_id)

@@ -1,11 +1,13 @@
 from uuid import UUID
 
-from django.db.models import F
+from django.db.models import QuerySet
 
 from apps.contacts.models import Contact, Lead, StageCounter
 from apps.contacts.queries import query_leads
 from apps.core.clock import get_current_time
+from apps.core.compiled_queries import compile_query
 from apps.core.models import get_or_raise
+from apps.core.row_writes import save_row
 from apps.realtime.events import StudioEvents, lock_studio
 
 
@@ -15,10 +17,16 @@ def add_contact_change(events: StudioEvents, contact: Contact) -> None:
     events.add_resource_change("leads")
 
 
+@compile_query()
+def list_stage_counters(*, studio_id: UUID, stage: str) -> QuerySet[StageCounter]:
+    return StageCounter.for_studio(studio_id).filter(stage=stage)
+
+
 def adjust_stage_count(events: StudioEvents, stage: str, delta: int) -> None:
-    counters = StageCounter.for_studio(events.studio_id).filter(stage=stage)
-    if not counters.update(lead_count=F("lead_count") + delta):
-        StageCounter.objects.create(studio_id=events.studio_id, stage=stage, lead_count=delta)
+    counters = list_stage_counters(studio_id=events.studio_id, stage=stage)
+    counter = counters[0] if counters else StageCounter(studio_id=events.studio_id, stage=stage)
+    counter.lead_count += delta
+    save_row(counter)
 
 
 def set_stage(events: StudioEvents, lead: Lead, stage: str) -> None:

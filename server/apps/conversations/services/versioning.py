@@ -12,16 +12,23 @@ from apps.conversations.serializers.entities import (
     MessageSerializer,
     TombstoneSerializer,
 )
+from apps.core.row_writes import save_row
+from apps.core.serializers import serialize_entity
 from apps.realtime.events import StudioEvents
 
 # Past this many conversations, a resynchronization costs less than an event for each.
 MAX_EVENT_COUNT = 50
 
 
+def add_conversation_frame(events: StudioEvents, conversation: Conversation) -> None:
+    data = serialize_entity(ConversationSerializer, conversation)
+    events.add_frame("conversation.updated", conversation.version, data)
+
+
 def save_conversation(events: StudioEvents, conversation: Conversation) -> None:
     conversation.version = events.allocate_sequence()
-    conversation.save()
-    events.add_frame("conversation.updated", conversation.version, ConversationSerializer(conversation).data)
+    save_row(conversation)
+    add_conversation_frame(events, conversation)
 
 
 def save_conversations(events: StudioEvents, conversations: list[Conversation], *, fields: list[str]) -> None:
@@ -32,8 +39,8 @@ def save_conversations(events: StudioEvents, conversations: list[Conversation], 
     Conversation.objects.bulk_create(
         conversations, update_conflicts=True, unique_fields=["id"], update_fields=["version", *fields]
     )
-    for data in ConversationSerializer(conversations, many=True).data:
-        events.add_frame("conversation.updated", data["version"], data)
+    for conversation in conversations:
+        add_conversation_frame(events, conversation)
 
 
 def change_conversations(events: StudioEvents, conversations: QuerySet[Conversation], **values: Any) -> None:
@@ -59,14 +66,14 @@ def insert_message(events: StudioEvents, message: Message) -> None:
     """Insert `message`, then save `message.conversation` with whatever the caller changed on it."""
     message.studio_id = events.studio_id
     message.version = message.created_sequence = events.allocate_sequence()
-    message.save(force_insert=True)
+    save_row(message)
     is_assistant = message.sender_type == Message.SenderType.ASSISTANT
     event_type = "assistant.message" if is_assistant else "message.created"
-    events.add_frame(event_type, message.version, MessageSerializer(message).data)
+    events.add_frame(event_type, message.version, serialize_entity(MessageSerializer, message))
 
     conversation = message.conversation
     if conversation.last_message is None or message.created_at >= conversation.last_message_at:
-        conversation.last_message = LastMessageSerializer(message).data
+        conversation.last_message = serialize_entity(LastMessageSerializer, message)
         conversation.last_message_at = message.created_at
     save_conversation(events, conversation)
 
@@ -74,11 +81,11 @@ def insert_message(events: StudioEvents, message: Message) -> None:
 def save_message(events: StudioEvents, message: Message) -> None:
     """Save a change to `message`, its media or its payment, and update the inbox row that shows it."""
     message.version = events.allocate_sequence()
-    message.save()
-    events.add_frame("message.status", message.version, MessageSerializer(message).data)
+    save_row(message)
+    events.add_frame("message.status", message.version, serialize_entity(MessageSerializer, message))
 
     conversation = message.conversation
-    last_message = LastMessageSerializer(message).data
+    last_message = serialize_entity(LastMessageSerializer, message)
     stored = conversation.last_message
     if stored and stored["id"] == last_message["id"] and stored != last_message:
         conversation.last_message = last_message

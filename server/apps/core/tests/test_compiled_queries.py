@@ -17,6 +17,11 @@ def list_contacts(*, name):
     return Contact.objects.filter(name=name, archived=False)
 
 
+@compile_query()
+def list_unknown_contacts(*, email):
+    return Contact.objects.filter(name="100% unknown", email=email)
+
+
 def test_instances_equal_those_of_the_orm(conversation):
     Conversation.objects.update(tag_ids=[uuid4()])
     Contact.objects.update(custom_fields={"Level": "2"})
@@ -56,3 +61,10 @@ def test_instance_can_be_saved(conversation):
     contact.save()
 
     assert Contact.objects.get().name == "Maya Lin"
+
+
+def test_constant_is_a_literal_so_that_a_partial_index_applies(db, django_assert_num_queries):
+    with django_assert_num_queries(1) as queries:
+        list_unknown_contacts(email="")
+
+    assert "'100% unknown'" in queries[0]["sql"]
