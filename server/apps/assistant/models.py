@@ -90,11 +90,10 @@ class AssistantRequest(StudioModel):
     offered_class_id = models.UUIDField(null=True)
 
     class Meta:
-        indexes = [
-            models.Index(fields=["conversation", "created_at"], name="assistant_request_history"),
-            models.Index(fields=["due_at"], condition=Q(status="pending"), name="assistant_request_pending"),
-        ]
+        indexes = [models.Index(fields=["conversation", "created_at"], name="assistant_request_history")]
         constraints = [
+            # Also the index of the recovery task. PostgreSQL would scan a second index of pending requests
+            # for one conversation's, because its statistics show both as empty.
             models.UniqueConstraint(
                 fields=["conversation", "is_automatic"],
                 condition=Q(status="pending"),

@@ -3,7 +3,7 @@
 from django.core.management import call_command
 
 # The last migration in release 1.0.0 of each app that has later ones.
-RELEASED_MIGRATIONS = {"accounts": "0002", "notes": "0001"}
+RELEASED_MIGRATIONS = {"accounts": "0002", "assistant": "0001", "notes": "0001"}
 
 
 def test_rows_of_the_first_release_are_unchanged_by_the_upgrade(agent_api, conversation):

@@ -16,6 +16,7 @@ from apps.conversations.models import Message
 from apps.conversations.services.sending import send_message
 from apps.core.compiled_queries import compile_query
 from apps.core.errors import ApiError
+from apps.core.prepared_statements import execute_prepared
 from apps.payments.models import Payment
 from apps.payments.services.links import request_payment_link, send_payment_link
 from apps.realtime.events import lock_studio
@@ -28,26 +29,29 @@ MAX_AUTOMATIC_REPLY_COUNT = 10
 REPLY_LIMIT_PERIOD = timedelta(minutes=10)
 
 
-def query_current_request(request_id: UUID, last_sequence: int) -> QuerySet[AssistantRequest]:
-    """The request, unless it has ended or a later inbound message has extended it."""
-    return AssistantRequest.objects.filter(
-        id=request_id, last_sequence=last_sequence, status=AssistantRequest.Status.PENDING
-    )
-
-
 @compile_query(select_related=["conversation", "conversation__contact", "conversation__studio"])
-def list_current_requests(*, request_id: UUID, last_sequence: int) -> QuerySet[AssistantRequest]:
-    return query_current_request(request_id, last_sequence)
+def list_requests(*, request_id: UUID, last_sequence: int) -> QuerySet[AssistantRequest]:
+    # With a condition on the status, PostgreSQL scans the index of all pending requests instead of the key.
+    return AssistantRequest.objects.filter(id=request_id, last_sequence=last_sequence)
 
 
 def find_current_request(request_id: UUID, last_sequence: int) -> AssistantRequest | None:
-    requests = list_current_requests(request_id=request_id, last_sequence=last_sequence)
-    return requests[0] if requests else None
+    """Return the request, unless it has ended or a later inbound message has extended it."""
+    requests = list_requests(request_id=request_id, last_sequence=last_sequence)
+    return next((request for request in requests if request.status == AssistantRequest.Status.PENDING), None)
+
+
+def claim_request(request_id: UUID, last_sequence: int) -> bool:
+    """Return True to only one of the tasks that were queued with these arguments."""
+    sql = """
+        UPDATE assistant_assistantrequest SET is_claimed = true
+        WHERE id = $1 AND last_sequence = $2 AND NOT is_claimed RETURNING id
+    """
+    return bool(execute_prepared(sql, [request_id, last_sequence]))
 
 
 def process_request(request_id: UUID, last_sequence: int) -> None:
-    current_requests = query_current_request(request_id, last_sequence)
-    is_claimed_now = current_requests.filter(is_claimed=False).update(is_claimed=True)
+    is_claimed_now = claim_request(request_id, last_sequence)
     if is_claimed_now and (request := find_current_request(request_id, last_sequence)):
         complete_request(request, prepare_result(request))
 

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
 import time_machine
@@ -227,6 +228,24 @@ def test_task_that_the_broker_lost_is_requeued(studio, task_queue):
         recover_assistant_requests()
         task_queue.run_until_empty()
 
+    assert list_assistant_bodies() == [PARKING_ANSWER]
+
+
+def test_second_task_for_a_request_in_progress_composes_nothing(
+    receive_messages, interrupt_composing, monkeypatch
+):
+    compose_again = Mock()
+
+    def run_second_task():
+        monkeypatch.setattr(replying, "compose_reply", compose_again)
+        request = AssistantRequest.objects.get()
+        process_assistant_request(str(request.id), request.last_sequence)
+
+    interrupt_composing(run_second_task)
+
+    receive_messages(PARKING_TEXT)
+
+    compose_again.assert_not_called()
     assert list_assistant_bodies() == [PARKING_ANSWER]
 
 
