@@ -12,6 +12,7 @@ import {
 import { restartOffline, waitForStorage } from '../support/offline.mjs';
 import { defineScreenshots, holdRequests } from '../support/screenshots.mjs';
 import { createStudio } from '../support/studio.mjs';
+import { createManyTags } from '../support/tags.mjs';
 
 defineScreenshots('inbox', async ({ page, themeName, capture }) => {
   const studio = await createStudio({ seed: 'busy' });
@@ -86,6 +87,22 @@ defineScreenshots('inbox states', async ({ page, themeName, capture }) => {
   await getButton(page, 'Back').click();
   await openTab(page, 'Settings');
   await capture('settings-notifications-blocked');
+});
+
+defineScreenshots('tag search', async ({ page, themeName, capture }) => {
+  const studio = await createStudio();
+  await Promise.all([createManyTags(studio), studio.createCustomer().sendMessage('Thanks')]);
+  await openInbox(page, studio.admin, { themeName });
+  const searchField = page.getByRole('searchbox', { name: 'Search tags' });
+  await chooseFilter(page, 'Tag');
+  await capture('tag-filter-many');
+  await searchField.fill('yoga');
+  await capture('tag-filter-no-match');
+  await getButton(page, 'Close').click();
+  await openConversation(page, 'Maya Lindqvist');
+  await chooseMenuItem(page, 'Tags');
+  await searchField.fill('pr');
+  await capture('tags-search');
 });
 
 defineScreenshots('offline restart', async ({ page, themeName, capture }) => {

@@ -93,6 +93,23 @@ test('a member changes their own name', async ({ page, studio }) => {
   await expect(getButton(page, /^Leonard Marsh, Agent/)).toBeVisible();
 });
 
+test('an invitation clears the search that would hide it', async ({ page, studio }) => {
+  const buildEmail = (name) => studio.admin.email.replace('ana', name);
+  for (const name of ['ben', 'cleo', 'dev', 'eli', 'fay', 'gus']) {
+    await studio.admin.callApi('POST', '/members', { email: buildEmail(name), role: 'agent' });
+  }
+  await openApp(page, studio.admin);
+  await openTab(page, 'Settings');
+  await getButton(page, 'Team').click();
+  await page.getByRole('searchbox', { name: 'Search members' }).fill('cleo');
+
+  await getButton(page, 'Invite').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(buildEmail('nora.quinn'));
+  await getButton(page, 'Send invitation').click();
+
+  await expect(getButton(page, 'Nora Quinn, Agent')).toBeVisible();
+});
+
 test('an admin invites, promotes, reminds and revokes a teammate', async ({ page, studio }) => {
   const email = studio.admin.email.replace('ana', 'nora.quinn');
   await openApp(page, studio.admin);

@@ -12,6 +12,7 @@ import {
   swipeLeft,
 } from '../support/app.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { createManyTags } from '../support/tags.mjs';
 
 async function addCustomers(studio, names) {
   const customers = names.map((name) => studio.createCustomer(name));
@@ -111,4 +112,27 @@ test.describe('with the assistant switched off', () => {
 
     await expect(getRows(page)).toHaveCount(0);
   });
+});
+
+test('the tag picker applies a tag that a search finds', async ({ page, studio }) => {
+  await Promise.all([createManyTags(studio), addCustomers(studio, ['Maya'])]);
+  await openInbox(page, studio.admin);
+  await openConversation(page, 'Maya');
+  await chooseMenuItem(page, 'Tags');
+
+  await page.getByRole('searchbox', { name: 'Search tags' }).fill('PRENAT');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await page.getByRole('checkbox').click();
+
+  await expect(page.getByRole('checkbox', { name: 'Prénatal' })).toBeChecked();
+});
+
+test('the tag filter lists only the tags that match its search', async ({ page, studio }) => {
+  await createManyTags(studio);
+  await openInbox(page, studio.admin);
+  await chooseFilter(page, 'Tag');
+
+  await page.getByRole('searchbox', { name: 'Search tags' }).fill('vip');
+
+  await expect(getSheet(page, 'Filter by tag').getByRole('radio')).toHaveText(['VIP']);
 });

@@ -1,4 +1,5 @@
-import { api, buildListTags, extractResults } from './api';
+import { api, buildListTags } from './api';
+import { defineListQuery } from './listEndpoints';
 
 /** What every screen needs to name people and tags. Screens read it through `store/directory`. */
 export const directoryApi = api.injectEndpoints({
@@ -7,16 +8,8 @@ export const directoryApi = api.injectEndpoints({
       query: () => ({ url: '/me' }),
       providesTags: ['me', ...buildListTags('members')],
     }),
-    listMembers: build.query({
-      query: () => ({ url: '/members' }),
-      transformResponse: extractResults,
-      providesTags: buildListTags('members'),
-    }),
-    listTags: build.query({
-      query: () => ({ url: '/tags' }),
-      transformResponse: extractResults,
-      providesTags: buildListTags('tags'),
-    }),
+    listMembers: build.query(defineListQuery('members', '/members')),
+    listTags: build.query(defineListQuery('tags', '/tags')),
     getConversationCounts: build.query({
       query: () => ({ url: '/conversations/counts' }),
       providesTags: ['counts'],

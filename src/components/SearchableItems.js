@@ -1,17 +1,19 @@
-import { useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { foldText } from '../utils/search';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
 
-/** Returns a `filterItems` that looks for the search in `getText(item)`, in any letter case and without accents. */
-export function createTextFilter(getText) {
-  return function filterItems(items, search) {
-    const foldedSearch = foldText(search.trim());
-    return items.filter((item) => foldText(getText(item)).includes(foldedSearch));
-  };
-}
+// Memoized, so that the render of a keystroke updates the field and leaves the rows to the deferred render.
+const Matches = memo(function Matches({ items, subject, search, filterItems, children }) {
+  const matches = search === '' ? items : filterItems(items, search);
+  if (matches.length > 0) return children(matches);
+  return (
+    <Text color="textSecondary" align="center" style={styles.noMatch}>
+      {`No ${subject} match your search.`}
+    </Text>
+  );
+});
 
 /**
  * Renders `children(matches)`, under a search field once there are `minItemCount` items. `subject` names the
@@ -20,7 +22,6 @@ export function createTextFilter(getText) {
 export function SearchableItems({ items, subject, filterItems, minItemCount = 9, searchStyle, children }) {
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
-  const matches = deferredSearch === '' ? items : filterItems(items, deferredSearch);
   return (
     <>
       {(items.length >= minItemCount || search !== '') && (
@@ -31,13 +32,9 @@ export function SearchableItems({ items, subject, filterItems, minItemCount = 9,
           style={searchStyle}
         />
       )}
-      {matches.length > 0 ? (
-        children(matches)
-      ) : (
-        <Text color="textSecondary" align="center" style={styles.noMatch}>
-          {`No ${subject} match your search.`}
-        </Text>
-      )}
+      <Matches items={items} subject={subject} search={deferredSearch} filterItems={filterItems}>
+        {children}
+      </Matches>
     </>
   );
 }

@@ -9,7 +9,7 @@ export function useSaveItem(mutation, item) {
   const getRequestId = useRequestId();
 
   return function saveItem(values) {
-    const identity = item ? { itemId: item.id } : { id: getRequestId(values) };
-    return sendRequest({ ...identity, ...values }).unwrap();
+    const idFields = item ? { itemId: item.id } : { id: getRequestId(values) };
+    return sendRequest({ ...idFields, ...values }).unwrap();
   };
 }

@@ -7,7 +7,8 @@ const MARK_PATTERN = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
 const REPLACEMENTS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ', '’': "'" };
 const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 const TEL_SCHEME_PATTERN = /^tel:/;
-const PHONE_PUNCTUATION_PATTERN = /[\s+()./\u2010-\u2015\u200e\u200f\u202a-\u202e-]/g;
+// A `tel:` link encodes "+" and a space. A number copied from a phone comes with direction marks.
+const PHONE_PUNCTUATION_PATTERN = /%2b|%20|[\s+()./\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069-]/g;
 
 /** Lower case without accents. */
 export function foldText(text) {
@@ -18,6 +19,14 @@ export function foldText(text) {
     .toLowerCase()
     .replace(MARK_PATTERN, '')
     .replace(REPLACEMENT_PATTERN, (character) => REPLACEMENTS[character]);
+}
+
+/** Returns a `filterItems` that looks for the search in `getText(item)`, in any letter case and without accents. */
+export function createTextFilter(getText) {
+  return function filterItems(items, search) {
+    const foldedSearch = foldText(search.trim());
+    return items.filter((item) => foldText(getText(item)).includes(foldedSearch));
+  };
 }
 
 /** The digit strings to look for: as typed, and without a trunk or international prefix of zeros. */

@@ -25,6 +25,8 @@ test.each([
   '+44 (0)7700',
   '٩٠٠١٢٣',
   'Tel:+447700900123',
+  'tel:%2B44%207700900123',
+  '\u2066+44 7700 900123\u2069',
 ])('the query %j matches +447700900123', (input) => {
   expect(isMatch(input, 'Maya')).toBe(true);
 });

@@ -1,3 +1,5 @@
+import { formatNumber } from './formatCount';
+
 export const MAX_TEXT_LENGTH = 4096;
 
 // Anything but whitespace, control and format characters, combining marks, and the Hangul and Braille blanks.
@@ -12,7 +14,7 @@ export function isBlank(text) {
 export function getLengthError(text, maxLength) {
   const excessLength = [...text.trim()].length - maxLength;
   if (excessLength <= 0) return undefined;
-  return `The limit is ${maxLength.toLocaleString('en')} characters. Remove ${excessLength.toLocaleString('en')}.`;
+  return `The limit is ${formatNumber(maxLength)} characters. Remove ${formatNumber(excessLength)}.`;
 }
 
 /** react-hook-form rules for a required text. */

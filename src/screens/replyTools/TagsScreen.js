@@ -3,12 +3,10 @@ import TagIcon from 'lucide-react-native/icons/tag';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ManagedListScreen } from '../../components/ManagedListScreen';
-import { createTextFilter } from '../../components/SearchableItems';
 import { TAG_TONES } from '../../theme';
 import { TagForm } from './components/TagForm';
 import { useTags } from './hooks/useTags';
-
-const filterTags = createTextFilter(({ name }) => name);
+import { filterTags } from './tagSearch';
 
 export function TagsScreen() {
   const { query, items } = useTags();

@@ -1,3 +1,3 @@
-import { createTextFilter } from '../../components/SearchableItems';
+import { createTextFilter } from '../../utils/search';
 
 export const filterTemplates = createTextFilter(({ name, bodyText }) => `${name} ${bodyText}`);

@@ -1,4 +1,4 @@
-import { getLengthError } from '../../utils/textValidation';
+import { getLengthError, isBlank } from '../../utils/textValidation';
 import { collapseWhitespace } from './collapseWhitespace';
 
 export const MAX_TEMPLATE_LENGTH = 1024;
@@ -47,7 +47,7 @@ export function appendVariable(bodyText) {
 
 /** The user-facing error for a new template's `bodyText`, or undefined. */
 export function getTemplateTextError(bodyText) {
-  if (bodyText.trim() === '') return 'Write the message.';
+  if (isBlank(bodyText)) return 'Write the message.';
   if (/\{\{|\}\}/.test(bodyText.replace(PLACEHOLDER_PATTERN, ' '))) {
     return 'Write a variable as a number in double braces, like {{1}}.';
   }

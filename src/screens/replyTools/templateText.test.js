@@ -32,6 +32,7 @@ test('an added variable takes the next number', () => {
 
 test.each([
   [' ', /Write the message/],
+  ['\u200b', /Write the message/],
   ['Hi {{name}}', /number in double braces/],
   ['Hi {{1}', /number in double braces/],
   ['Hi {{2}}', /without skipping/],

@@ -19,7 +19,15 @@ export function TeamScreen({ navigation }) {
   // `memberId` stays set after closing, so the sheet keeps its content during the exit animation.
   const [memberSheet, setMemberSheet] = useState({ isOpen: false, memberId: null });
   const { memberId } = memberSheet;
+  const [invitationCount, setInvitationCount] = useState(0);
   const openInviteSheet = () => setIsInviteOpen(true);
+  const closeInviteSheet = () => setIsInviteOpen(false);
+
+  function handleInvited() {
+    closeInviteSheet();
+    // A new key clears the list's search, which could hide the invitation.
+    setInvitationCount((count) => count + 1);
+  }
 
   // A slow request or an Undo calls this later, when the sheet can show another member.
   function closeMemberSheet() {
@@ -33,6 +41,7 @@ export function TeamScreen({ navigation }) {
     <Screen header={<StackHeader title="Team" action={isAdmin && inviteButton} />}>
       {isAdmin ? (
         <MemberList
+          key={invitationCount}
           onSelect={(id) => setMemberSheet({ isOpen: true, memberId: id })}
           onInvite={openInviteSheet}
         />
@@ -46,7 +55,7 @@ export function TeamScreen({ navigation }) {
           onAction={() => navigation.goBack()}
         />
       )}
-      <InviteSheet isOpen={isAdmin && isInviteOpen} onClose={() => setIsInviteOpen(false)} />
+      <InviteSheet isOpen={isAdmin && isInviteOpen} onInvited={handleInvited} onClose={closeInviteSheet} />
       <MemberSheet isOpen={isAdmin && memberSheet.isOpen} memberId={memberId} onClose={closeMemberSheet} />
     </Screen>
   );

@@ -54,7 +54,7 @@ function StageRow({ lead }) {
   return (
     <View style={[styles.row, styles.stageRow]}>
       <Text color="textSecondary">Lead stage</Text>
-      <StageButton stage={lead.stage} name="Stage" onPress={() => setIsSheetOpen(true)} />
+      <StageButton stage={lead.stage} labelPrefix="Stage" onPress={() => setIsSheetOpen(true)} />
       <StageSheet isOpen={isSheetOpen} lead={lead} onClose={() => setIsSheetOpen(false)} />
     </View>
   );

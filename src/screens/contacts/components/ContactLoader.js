@@ -9,7 +9,7 @@ import { Screen, ScreenScrollView, StackHeader } from '../../../components/Scree
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { radius } from '../../../theme';
-import { SavedContact } from './SavedContact';
+import { CachedContact } from './CachedContact';
 
 function Placeholder({ contactId, query }) {
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ function Placeholder({ contactId, query }) {
       />
     );
   }
-  if (!isOnline) return <SavedContact contactId={contactId} />;
+  if (!isOnline) return <CachedContact contactId={contactId} />;
   if (query.isError)
     return <ErrorState title="Couldn't load this contact" error={query.error} onRetry={query.refetch} />;
   return (

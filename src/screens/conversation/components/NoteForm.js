@@ -3,18 +3,17 @@ import { useForm } from 'react-hook-form';
 import { useCreateNoteMutation } from '../../../api/notesApi';
 import { SheetForm } from '../../../components/SheetForm';
 import { FormField } from '../../../components/TextField';
-import { useRequestId } from '../../../hooks/useRequestId';
+import { useSaveItem } from '../../../hooks/useSaveItem';
 import { buildTextRules } from '../../../utils/textValidation';
 
 const BODY_RULES = buildTextRules('Write the note.', 2000);
 
 export function NoteForm({ conversationId, onSaved }) {
-  const getRequestId = useRequestId();
-  const [createNote] = useCreateNoteMutation();
+  const createNote = useSaveItem(useCreateNoteMutation());
   const form = useForm({ defaultValues: { body: '' } });
 
   async function saveNote({ body }) {
-    await createNote({ conversationId, id: getRequestId(body), body }).unwrap();
+    await createNote({ conversationId, body });
     onSaved();
   }
 

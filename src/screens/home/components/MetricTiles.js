@@ -10,6 +10,7 @@ import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectStudio } from '../../../store/directory/selectors';
+import { formatNumber } from '../../../utils/formatCount';
 import { MAX_COMPACT_FONT_SCALE, radius } from '../../../theme';
 import { SALES_TILE_HEIGHT, SalesTile } from './SalesTile';
 
@@ -20,7 +21,7 @@ function CountTile({ label, count, icon, tone }) {
     <Card accessible role="group" aria-label={`${label}, last 7 days: ${count}`} style={styles.countTile}>
       <View style={styles.countLine}>
         <Text variant="largeTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {count.toLocaleString('en')}
+          {formatNumber(count)}
         </Text>
         <IconTile icon={icon} tone={tone} size={34} />
       </View>

@@ -26,7 +26,7 @@ function StageLine({ lead, onPress }) {
   const timeInStage = useServerTime((now) => formatTimeInStage(lead.stageChangedAt, now));
   return (
     <View style={styles.stageLine}>
-      <StageButton stage={lead.stage} name={`Stage of ${getContactTitle(lead)}`} onPress={onPress} />
+      <StageButton stage={lead.stage} labelPrefix={`Stage of ${getContactTitle(lead)}`} onPress={onPress} />
       {firstTag && <TagBadge tag={firstTag} style={styles.tag} />}
       {otherTags.length > 0 && <Badge label={`+${otherTags.length}`} />}
       <Text variant="caption" color="textMuted" style={styles.time}>

@@ -4,13 +4,13 @@ import { Chip } from '../../../components/Chip';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { STAGES } from '../stages';
 
-/** A lead's `stage` in its tone, as the button of the stage menu. A screen reader says `name` before it. */
-export function StageButton({ stage, name, onPress }) {
+/** A lead's `stage` in its tone, as the button of the stage menu. `labelPrefix` starts its accessibility label. */
+export function StageButton({ stage, labelPrefix, onPress }) {
   const { label, tone } = STAGES[stage];
   return (
     <Chip
       label={label}
-      accessibilityLabel={`${name}: ${label}`}
+      accessibilityLabel={`${labelPrefix}: ${label}`}
       trailingIcon={ChevronDown}
       tone={tone}
       size="small"

@@ -9,14 +9,14 @@ import { FormField } from '../../../components/TextField';
 import { sendMessage } from '../../../store/drafts/thunks';
 import { playActionHaptic } from '../../../utils/haptics';
 import { getFirstName } from '../../../utils/names';
-import { getLengthError } from '../../../utils/textValidation';
+import { getLengthError, isBlank } from '../../../utils/textValidation';
 import { useSendFailureToast } from '../../conversation/hooks/useSendFailureToast';
 import { collapseWhitespace } from '../collapseWhitespace';
 import { fillTemplate, getVariableContext, MAX_TEMPLATE_LENGTH } from '../templateText';
 import { FieldAction } from './FieldAction';
 import { TemplateText } from './TemplateText';
 
-const VARIABLE_RULES = { validate: (value) => value.trim() !== '' || 'Fill this in.' };
+const VARIABLE_RULES = { validate: (value) => !isBlank(value) || 'Fill this in.' };
 
 export function TemplateFillForm({ template, conversation, onSent, onBack }) {
   const dispatch = useDispatch();

@@ -57,10 +57,10 @@ function InviteForm({ onInvited }) {
   );
 }
 
-export function InviteSheet({ isOpen, onClose }) {
+export function InviteSheet({ isOpen, onInvited, onClose }) {
   return (
     <Sheet isOpen={isOpen} title="Invite a teammate" onClose={onClose}>
-      <InviteForm onInvited={onClose} />
+      <InviteForm onInvited={onInvited} />
     </Sheet>
   );
 }

@@ -6,18 +6,19 @@ import { Card, RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ScreenScrollView } from '../../../components/Screen';
-import { createTextFilter, SearchableItems } from '../../../components/SearchableItems';
+import { SearchableItems } from '../../../components/SearchableItems';
 import { Section } from '../../../components/Section';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectMembers } from '../../../store/directory/selectors';
+import { createTextFilter } from '../../../utils/search';
 import { AVATAR_SIZE } from './MemberAvatar';
 import { MemberRow } from './MemberRow';
 
 const filterMembers = createTextFilter(({ name, email }) => `${name} ${email}`);
 
-function MemberSection({ title, status, team, onSelect }) {
-  const members = team.filter((member) => member.status === status);
+function MemberSection({ title, status, matches, onSelect }) {
+  const members = matches.filter((member) => member.status === status);
   if (members.length === 0) return null;
   return (
     <Section title={`${title} · ${members.length}`}>
@@ -55,8 +56,8 @@ export function MemberList({ onSelect, onInvite }) {
       <SearchableItems items={team} subject="members" filterItems={filterMembers}>
         {(matches) => (
           <>
-            <MemberSection title="Members" status="active" team={matches} onSelect={onSelect} />
-            <MemberSection title="Invited" status="invited" team={matches} onSelect={onSelect} />
+            <MemberSection title="Members" status="active" matches={matches} onSelect={onSelect} />
+            <MemberSection title="Invited" status="invited" matches={matches} onSelect={onSelect} />
           </>
         )}
       </SearchableItems>

@@ -5,6 +5,7 @@ import { Sheet } from '../../../components/Sheet';
 import { OptionRow } from '../../../components/SheetRow';
 import { TAG_TONES } from '../../../theme';
 import { EditablePicker, EditableRow } from '../../replyTools/components/EditablePicker';
+import { SearchableTags } from '../../replyTools/components/SearchableTags';
 import { TagForm } from '../../replyTools/components/TagForm';
 import { useTags } from '../../replyTools/hooks/useTags';
 import { useTriageActions } from '../hooks/useTriageActions';
@@ -47,11 +48,13 @@ export function TagsSheet({ isOpen, conversations, onClose }) {
       <EditablePicker noun="tag" form={TagForm} onCreated={(tag) => setTag(conversations, tag.id, true)}>
         {(editItem) => (
           <QueryContent query={query} items={items} subject="tags" emptyState={EMPTY_STATE}>
-            {(tags) =>
-              tags.map((tag) => (
-                <TagOption key={tag.id} tag={tag} conversations={conversations} onEdit={editItem} />
-              ))
-            }
+            {(tags) => (
+              <SearchableTags tags={tags}>
+                {(tag) => (
+                  <TagOption key={tag.id} tag={tag} conversations={conversations} onEdit={editItem} />
+                )}
+              </SearchableTags>
+            )}
           </QueryContent>
         )}
       </EditablePicker>

@@ -14,8 +14,8 @@ function selectContactConversation(state, contactId) {
   return row && selectConversation(state, row.id);
 }
 
-/** Offline, what the contact's stored conversation knows: the name, the tags and a number to call. */
-export function SavedContact({ contactId }) {
+/** Offline, the contact's name, tags and phone number, read from its cached conversation. */
+export function CachedContact({ contactId }) {
   const conversation = useSelector((state) => selectContactConversation(state, contactId));
   if (!conversation) return <ErrorState />;
   const { id: conversationId, contactName: name, contactPhone: phone, tagIds } = conversation;

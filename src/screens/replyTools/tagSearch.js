@@ -1,0 +1,3 @@
+import { createTextFilter } from '../../utils/search';
+
+export const filterTags = createTextFilter(({ name }) => name);
