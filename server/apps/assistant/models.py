@@ -92,8 +92,8 @@ class AssistantRequest(StudioModel):
     class Meta:
         indexes = [models.Index(fields=["conversation", "created_at"], name="assistant_request_history")]
         constraints = [
-            # Also the index of the recovery task. PostgreSQL would scan a second index of pending requests
-            # for one conversation's, because its statistics show both as empty.
+            # The recovery task reads this index too. Add no other index of pending requests: statistics show
+            # it as empty, so PostgreSQL would scan all of it to find the request of one conversation.
             models.UniqueConstraint(
                 fields=["conversation", "is_automatic"],
                 condition=Q(status="pending"),

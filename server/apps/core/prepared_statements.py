@@ -9,8 +9,8 @@ from psycopg import RawCursor
 def execute_prepared(sql: str, parameters: Sequence[Any]) -> list[tuple[Any, ...]]:
     """Return the rows of `sql`, a SELECT or a write with RETURNING. Its placeholders are $1, $2 and so on.
 
-    PostgreSQL parses it once per connection, and may keep one plan for all values of `parameters`. Leave to
-    the ORM a query whose best plan depends on the values, such as the contact search.
+    The connection keeps the statement until its next rollback, and PostgreSQL may use one plan for all
+    `parameters`. Leave to the ORM a query whose best plan depends on its values, such as the contact search.
     """
     database = connections[DEFAULT_DB_ALIAS]
     database.ensure_connection()

@@ -13,6 +13,7 @@ def save_row(instance: UuidModel) -> None:
     """Insert a new `instance`, or update every column of a stored one.
 
     Unlike `Model.save`, it sends no signal, takes no F expression and does not refresh generated fields.
+    It skips `Field.pre_save`, so a model with a file field or `auto_now` needs `Model.save`.
     """
     model = type(instance)
     database = connections[DEFAULT_DB_ALIAS]

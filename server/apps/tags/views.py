@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from django.db.models.functions import Lower
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.access import MemberView
+from apps.core.ordering import order_alphabetically
 from apps.core.pagination import serialize_list
 from apps.core.schema import build_page_serializer
 from apps.core.serializers import validate_input
@@ -17,7 +17,8 @@ from apps.tags.services import create_tag, delete_tag, update_tag
 class TagListView(MemberView):
     @extend_schema(operation_id="listTags", responses=build_page_serializer(TagSerializer))
     def get(self, request: Request) -> Response:
-        return Response(serialize_list(TagSerializer, Tag.for_studio(self.studio_id).order_by(Lower("name"))))
+        tags = Tag.for_studio(self.studio_id).order_by(order_alphabetically("name"))
+        return Response(serialize_list(TagSerializer, tags))
 
     @extend_schema(operation_id="createTag", request=CreateTagSerializer, responses={201: TagSerializer})
     def post(self, request: Request) -> Response:

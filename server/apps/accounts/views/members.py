@@ -18,6 +18,7 @@ from apps.accounts.services import team
 from apps.accounts.services.sessions import list_memberships
 from apps.accounts.throttles import InvitationThrottle
 from apps.core.clock import get_current_time
+from apps.core.ordering import order_alphabetically
 from apps.core.pagination import serialize_list
 from apps.core.schema import build_page_serializer
 from apps.core.serializers import validate_input
@@ -51,7 +52,11 @@ class MemberListView(MemberView):
     @extend_schema(operation_id="listMembers", responses=build_page_serializer(MemberSerializer))
     def get(self, request: Request) -> Response:
         """Removed members are included, because their messages and notes still show their names."""
-        members = Member.for_studio(self.studio_id).select_related("user").order_by("name", "id")
+        members = (
+            Member.for_studio(self.studio_id)
+            .select_related("user")
+            .order_by(order_alphabetically("name"), "id")
+        )
         return Response(serialize_list(MemberSerializer, members))
 
     @extend_schema(

@@ -42,7 +42,7 @@ def find_current_request(request_id: UUID, last_sequence: int) -> AssistantReque
 
 
 def claim_request(request_id: UUID, last_sequence: int) -> bool:
-    """Return True to only one of the tasks that were queued with these arguments."""
+    """Return True to only one of the tasks that were queued with these arguments, whatever the status."""
     sql = """
         UPDATE assistant_assistantrequest SET is_claimed = true
         WHERE id = $1 AND last_sequence = $2 AND NOT is_claimed RETURNING id

@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.access import MemberView
+from apps.core.ordering import order_alphabetically
 from apps.core.pagination import serialize_list
 from apps.core.schema import build_page_serializer
 from apps.core.serializers import validate_input
@@ -24,7 +25,7 @@ from apps.message_templates.services.quick_replies import (
 class QuickReplyListView(MemberView):
     @extend_schema(operation_id="listQuickReplies", responses=build_page_serializer(QuickReplySerializer))
     def get(self, request: Request) -> Response:
-        quick_replies = QuickReply.for_studio(self.studio_id).order_by("shortcut")
+        quick_replies = QuickReply.for_studio(self.studio_id).order_by(order_alphabetically("shortcut"))
         return Response(serialize_list(QuickReplySerializer, quick_replies))
 
     @extend_schema(

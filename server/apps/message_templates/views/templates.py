@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from django.db.models.functions import Lower
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.access import MemberView
+from apps.core.ordering import order_alphabetically
 from apps.core.pagination import serialize_list
 from apps.core.schema import build_page_serializer
 from apps.core.serializers import validate_input
@@ -17,7 +17,9 @@ from apps.message_templates.services.templates import create_template, delete_te
 class TemplateListView(MemberView):
     @extend_schema(operation_id="listTemplates", responses=build_page_serializer(TemplateSerializer))
     def get(self, request: Request) -> Response:
-        templates = MessageTemplate.for_studio(self.studio_id).order_by(Lower("name"), "language")
+        templates = MessageTemplate.for_studio(self.studio_id).order_by(
+            order_alphabetically("name"), "language"
+        )
         return Response(serialize_list(TemplateSerializer, templates))
 
     @extend_schema(

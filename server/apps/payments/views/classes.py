@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.access import MemberView
+from apps.core.ordering import order_alphabetically
 from apps.core.pagination import serialize_list
 from apps.core.schema import build_page_serializer
 from apps.core.serializers import validate_input
@@ -21,7 +22,7 @@ class ClassListView(MemberView):
     @extend_schema(operation_id="listClasses", responses=build_page_serializer(ClassOfferSerializer))
     def get(self, request: Request) -> Response:
         """The whole catalogue, cheapest first."""
-        classes = ClassOffer.for_studio(self.studio_id).order_by("price_minor", "title")
+        classes = ClassOffer.for_studio(self.studio_id).order_by("price_minor", order_alphabetically("title"))
         return Response(serialize_list(ClassOfferSerializer, classes))
 
     @extend_schema(

@@ -21,6 +21,15 @@ def test_agent_creates_a_tag(agent_api, agent):
     assert (tag["name"], tag["color"], tag["createdBy"]) == ("Renewal due", "red", str(agent.id))
 
 
+def test_list_is_alphabetical_in_any_case_and_with_accents(agent_api):
+    for name in ["Private", "VIP", "barre", "Prénatal"]:
+        create_tag_id(agent_api, name)
+
+    tags = agent_api.get("/tags").json()["results"]
+
+    assert [tag["name"] for tag in tags] == ["barre", "Prénatal", "Private", "VIP"]
+
+
 def test_name_is_unique_in_any_case(agent_api):
     create_tag_id(agent_api)
     other_id = create_tag_id(agent_api, "VIP")
