@@ -12,6 +12,9 @@ import { createThemedStyles, MIN_TARGET_SIZE, radius } from '../../../theme';
 import { useFrozenOrder } from '../hooks/useFrozenOrder';
 import { ConversationRow } from './ConversationRow';
 
+// A long jump makes FlashList mount extra rows, and by default it keeps all of them mounted for recycling.
+const MAX_RECYCLE_POOL_SIZE = 6;
+
 const getRowKey = (conversation) => conversation.id;
 
 function NewMessagesPill({ onPress }) {
@@ -82,6 +85,7 @@ export function ConversationList({
         keyExtractor={getRowKey}
         renderItem={renderRow}
         CellRendererComponent={ListCell}
+        maxItemsInRecyclePool={MAX_RECYCLE_POOL_SIZE}
         maintainVisibleContentPosition={scrollAnchoring}
         onScroll={handleScroll}
         onScrollBeginDrag={() => openSwipeableRef.current?.close()}
