@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Foyer API
-  version: 1.1.0
+  version: 1.2.0
 paths:
   /assistant/settings:
     put:

@@ -21,7 +21,7 @@ SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=30)}
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Foyer API",
-    "VERSION": "1.1.0",
+    "VERSION": "1.2.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     # Enums stay inline: many serializers have a `status` or `kind` field with different choices.
