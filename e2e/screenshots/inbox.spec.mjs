@@ -20,7 +20,8 @@ defineScreenshots('inbox', async ({ page, themeName, capture }) => {
   await getRow(page, 'Maya').waitFor();
   await capture('inbox');
 
-  await page.getByRole('searchbox').fill('ma');
+  const searchField = page.getByRole('searchbox', { name: 'Search name or number' });
+  await searchField.fill('ma');
   await swipeLeft(page, getRow(page, 'Tomás'));
   await capture('inbox-search-swipe');
   await getButton(page, 'Archive').click();
@@ -30,9 +31,9 @@ defineScreenshots('inbox', async ({ page, themeName, capture }) => {
   await getButton(page, 'Undo').waitFor({ state: 'hidden' });
   await getButton(page, 'Close').click();
   await chooseFilter(page, 'All');
-  await page.getByRole('searchbox').fill('07700 900-10');
+  await searchField.fill('07700 900-10');
   await capture('inbox-search-phone');
-  await page.getByRole('searchbox').fill('nobody');
+  await searchField.fill('nobody');
   await capture('inbox-search-empty');
   await getButton(page, 'Clear search').click();
 
