@@ -14,8 +14,8 @@ from apps.assistant.knowledge.vocabulary import (
 )
 from apps.assistant.models import MAX_QUESTION_LENGTH, Learning
 from apps.core.compiled_queries import compile_query
-from apps.core.ordering import order_alphabetically
 from apps.payments.models import ClassOffer
+from apps.payments.queries import query_classes
 
 MAX_RESULT_COUNT = 30
 
@@ -53,4 +53,4 @@ def search_learnings(studio_id: UUID, text: str) -> list[Learning]:
 
 @compile_query()
 def list_classes(*, studio_id: UUID) -> QuerySet[ClassOffer]:
-    return ClassOffer.for_studio(studio_id).order_by("price_minor", order_alphabetically("title"))
+    return query_classes(studio_id)

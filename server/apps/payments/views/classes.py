@@ -5,11 +5,10 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.accounts.access import MemberView
-from apps.core.ordering import order_alphabetically
 from apps.core.pagination import serialize_list
 from apps.core.schema import build_page_serializer
 from apps.core.serializers import validate_input
-from apps.payments.models import ClassOffer
+from apps.payments.queries import query_classes
 from apps.payments.serializers import (
     ClassOfferChangesSerializer,
     ClassOfferSerializer,
@@ -22,8 +21,7 @@ class ClassListView(MemberView):
     @extend_schema(operation_id="listClasses", responses=build_page_serializer(ClassOfferSerializer))
     def get(self, request: Request) -> Response:
         """The whole catalogue, cheapest first."""
-        classes = ClassOffer.for_studio(self.studio_id).order_by("price_minor", order_alphabetically("title"))
-        return Response(serialize_list(ClassOfferSerializer, classes))
+        return Response(serialize_list(ClassOfferSerializer, query_classes(self.studio_id)))
 
     @extend_schema(
         operation_id="createClass", request=CreateClassOfferSerializer, responses={201: ClassOfferSerializer}
