@@ -17,9 +17,17 @@ const Matches = memo(function Matches({ items, subject, search, filterItems, chi
 
 /**
  * Renders `children(matches)`, under a search field once there are `minItemCount` items. `subject` names the
- * items, as in "quick replies", and `filterItems(items, search)` returns the matches.
+ * items, as in "quick replies", and `filterItems(items, search)` returns the matches. Set `hasSearchMargin` when
+ * the parent leaves no gap between its children.
  */
-export function SearchableItems({ items, subject, filterItems, minItemCount = 9, searchStyle, children }) {
+export function SearchableItems({
+  items,
+  subject,
+  filterItems,
+  minItemCount = 9,
+  hasSearchMargin,
+  children,
+}) {
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
   return (
@@ -29,7 +37,7 @@ export function SearchableItems({ items, subject, filterItems, minItemCount = 9,
           label={`Search ${subject}`}
           value={search}
           onChangeText={setSearch}
-          style={searchStyle}
+          style={hasSearchMargin && styles.searchMargin}
         />
       )}
       <Matches items={items} subject={subject} search={deferredSearch} filterItems={filterItems}>
@@ -39,4 +47,4 @@ export function SearchableItems({ items, subject, filterItems, minItemCount = 9,
   );
 }
 
-const styles = StyleSheet.create({ noMatch: { paddingVertical: 24 } });
+const styles = StyleSheet.create({ searchMargin: { marginBottom: 8 }, noMatch: { paddingVertical: 24 } });

@@ -10,8 +10,8 @@ import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { selectStudio } from '../../../store/directory/selectors';
-import { formatNumber } from '../../../utils/formatCount';
 import { MAX_COMPACT_FONT_SCALE, radius } from '../../../theme';
+import { formatNumber } from '../../../utils/formatCount';
 import { SALES_TILE_HEIGHT, SalesTile } from './SalesTile';
 
 const COUNT_TILE_HEIGHT = 108;

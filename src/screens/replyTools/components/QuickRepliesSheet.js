@@ -1,5 +1,4 @@
 import SquareSlash from 'lucide-react-native/icons/square-slash';
-import { StyleSheet } from 'react-native';
 
 import { useListQuickRepliesQuery } from '../../../api/replyToolsApi';
 import { QueryContent } from '../../../components/QueryContent';
@@ -24,7 +23,7 @@ function QuickReplyList({ quickReplies, onChoose, onEdit }) {
       subject="quick replies"
       filterItems={filterQuickReplies}
       minItemCount={1}
-      searchStyle={styles.search}
+      hasSearchMargin
     >
       {(matches) =>
         matches.map((quickReply) => (
@@ -66,5 +65,3 @@ export function QuickRepliesSheet({ isOpen, onInsert, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ search: { marginBottom: 8 } });

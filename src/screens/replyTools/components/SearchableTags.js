@@ -1,15 +1,11 @@
-import { StyleSheet } from 'react-native';
-
 import { SearchableItems } from '../../../components/SearchableItems';
 import { filterTags } from '../tagSearch';
 
 /** The rows of a sheet that picks tags. `children(tag)` renders each match. */
 export function SearchableTags({ tags, children }) {
   return (
-    <SearchableItems items={tags} subject="tags" filterItems={filterTags} searchStyle={styles.search}>
+    <SearchableItems items={tags} subject="tags" filterItems={filterTags} hasSearchMargin>
       {(matches) => matches.map((tag) => children(tag))}
     </SearchableItems>
   );
 }
-
-const styles = StyleSheet.create({ search: { marginBottom: 8 } });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useListTemplatesQuery } from '../../../api/replyToolsApi';
@@ -18,12 +17,7 @@ import { TemplateFillForm } from './TemplateFillForm';
 function TemplateList({ templates, onChoose }) {
   const hasSeveralLanguages = new Set(templates.map(({ language }) => language)).size > 1;
   return (
-    <SearchableItems
-      items={templates}
-      subject="templates"
-      filterItems={filterTemplates}
-      searchStyle={styles.search}
-    >
+    <SearchableItems items={templates} subject="templates" filterItems={filterTemplates} hasSearchMargin>
       {(matches) =>
         matches.map((template) => (
           <SheetRow
@@ -87,5 +81,3 @@ export function TemplatesSheet({ isOpen, conversation, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ search: { marginBottom: 8 } });
